@@ -1,0 +1,7 @@
+"""Every router of the API."""
+
+from stallbook import health
+
+ROUTERS = [
+    health.router,
+]
