@@ -1,0 +1,6 @@
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+} from 'react-native-reanimated';
+
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
