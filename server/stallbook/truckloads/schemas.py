@@ -6,7 +6,9 @@ from pydantic import AfterValidator, Field
 
 from stallbook.ledger import limits
 from stallbook.ledger.enums import TruckloadStatus
-from stallbook.schemas import ApiModel, Name, SignedFen
+from stallbook.schemas import ApiModel, Name, Note, SignedFen
+
+MAX_PAGE_SIZE = 200
 
 
 def reject_zero(amount: int) -> int:
@@ -83,3 +85,12 @@ class TruckloadUpdate(ApiModel):
 
 class TruckloadSettle(ApiModel):
     expected_net_amount: Annotated[int, Field(strict=True)]
+
+
+class TruckloadQuery(ApiModel):
+    """`search` matches plate or supplier; `beforeId` is the last id of the previous page."""
+
+    status: TruckloadStatus | None = None
+    search: Note | None = None
+    before_id: UUID | None = None
+    limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE
