@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from http import HTTPStatus
-from typing import Generic, TypeVar
+from typing import Any, Generic, TypeVar
 
 RowT = TypeVar("RowT")
 
@@ -15,3 +15,8 @@ class CreateResult(Generic[RowT]):
     @property
     def status_code(self) -> int:
         return HTTPStatus.CREATED if self.is_new else HTTPStatus.OK
+
+
+def describe_repeat_response(model: type) -> dict[int | str, dict[str, Any]]:
+    """Build the `responses` argument that documents the 200 response of a create route."""
+    return {200: {"model": model, "description": "`clientId` is already stored; nothing changed"}}

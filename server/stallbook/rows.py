@@ -1,13 +1,26 @@
 """Access by primary key to the tables whose key is `(business_id, id)`.
 
-Statements are built once per table, because building one costs more than executing it.
+Single-row statements are built once per table, which keeps that cost off the write path.
 """
 
+from collections.abc import Mapping, Sequence
 from functools import cache
 from typing import Any, TypeAlias
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, Row, Table, bindparam, insert, select, update
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Executable,
+    Row,
+    Table,
+    bindparam,
+    func,
+    insert,
+    literal,
+    select,
+    update,
+)
 
 from stallbook.errors import NotFoundError
 from stallbook.transactions import BusinessTransaction, BusinessWrite
@@ -45,6 +58,19 @@ async def insert_row(write: BusinessWrite, table: Table, /, **values: object) ->
     parameters = {"business_id": write.business_id, "version": write.version, **values}
     result = await write.connection.execute(_build_insert(table), parameters)
     return result.one()
+
+
+async def insert_rows(
+    write: BusinessWrite, table: Table, rows: Sequence[Mapping[str, object]]
+) -> None:
+    """Insert any number of rows with the same keys in one statement, as one array per column."""
+    if not rows:
+        return
+    rows = [{"business_id": write.business_id, "version": write.version, **row} for row in rows]
+    columns = [table.c[name] for name in rows[0]]
+    arrays = [literal([row[column.name] for row in rows], ARRAY(column.type)) for column in columns]
+    source = select(*(func.unnest(array) for array in arrays))
+    await write.connection.execute(insert(table).from_select(columns, source))
 
 
 async def update_row(write: BusinessWrite, table: Table, row_id: UUID, /, **values: object) -> None:
