@@ -1,14 +1,18 @@
 """Converts exceptions to the `{code, message, details}` response."""
 
+import logging
+
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
 from stallbook import errors
+from stallbook.database import UNAVAILABLE_ERRORS
 
 MAX_REPORTED_FIELD_COUNT = 20
+
+logger = logging.getLogger(__name__)
 
 
 def build_error_response(error: errors.ApiError) -> JSONResponse:
@@ -34,11 +38,17 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-        error_classes = {404: errors.NotFoundError, 405: errors.MethodNotAllowedError}
+        error_classes = {
+            404: errors.NotFoundError,
+            405: errors.MethodNotAllowedError,
+            413: errors.PayloadTooLargeError,
+        }
         error_class = error_classes.get(error.status_code, errors.ValidationFailedError)
         return build_error_response(error_class(error.detail))
 
-    @app.exception_handler(exc.OperationalError)
-    @app.exception_handler(exc.TimeoutError)
-    async def handle_database_error(_request: Request, _error: Exception) -> JSONResponse:
+    async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
+        logger.warning("PostgreSQL did not answer: %s", type(error.__cause__ or error).__name__)
         return build_error_response(errors.DatabaseUnavailableError("PostgreSQL did not answer"))
+
+    for error_class in UNAVAILABLE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_error)

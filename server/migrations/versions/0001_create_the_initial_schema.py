@@ -23,6 +23,7 @@ def upgrade() -> None:
         sa.Column("client_address", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("used", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("delivery_failed", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
     )

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from stallbook.auth.contacts import Contact
 from stallbook.ledger.enums import MemberStatus, Role
 from stallbook.schemas import ApiModel, Name, Note
 
@@ -47,3 +48,18 @@ class Member(ApiModel):
     invited_contact: str
     created_at: datetime
     version: int
+
+
+class MemberUpdate(ApiModel):
+    role: Role | None = None
+    display_name: Name | None = None
+
+
+class Invite(Member):
+    business_name: str
+
+
+class InviteCreate(ApiModel):
+    contact: Contact
+    role: Role
+    display_name: Name | None = None

@@ -4,6 +4,13 @@ from dataclasses import dataclass
 from typing import Protocol
 from uuid import UUID
 
+# Per socket operation; shorter than the 10 s after which the app abandons a request.
+DELIVERY_TIMEOUT_SECONDS = 8
+
+
+class DeliveryError(Exception):
+    """A sender could not hand a code over. The message is logged, so it never holds the code."""
+
 
 class EmailSender(Protocol):
     async def send_code(self, email_address: str, code: str, /) -> None: ...

@@ -18,6 +18,7 @@ sign_in_codes = Table(
     Column("client_address", Text, nullable=False),
     Column("code_hash", Text, nullable=False),
     build_flag_column("used"),
+    build_flag_column("delivery_failed"),
     Column("created_at", DateTime(timezone=True), nullable=False),
     Index(None, "contact", "created_at"),
     Index(None, "client_address", "created_at"),

@@ -1,0 +1,32 @@
+"""Log configuration. Codes, tokens, request bodies and query values are never logged."""
+
+import logging
+import traceback
+from contextvars import ContextVar
+
+LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s [%(request_id)s] %(message)s"
+
+current_request_id: ContextVar[str] = ContextVar("current_request_id", default="-")
+
+
+def configure_logging() -> None:
+    handler = logging.StreamHandler()
+    handler.addFilter(_add_request_id)
+    logging.basicConfig(format=LOG_FORMAT, handlers=[handler])
+    logging.getLogger("stallbook").setLevel(logging.INFO)
+    # uvicorn's access log includes query strings.
+    logging.getLogger("uvicorn.access").disabled = True
+
+
+def format_redacted_traceback(error: BaseException) -> str:
+    """Format frames and exception types without messages, which can quote a row or a request."""
+    frames = "".join(traceback.format_tb(error.__traceback__))
+    text = f"{frames}{type(error).__module__}.{type(error).__qualname__}"
+    if error.__cause__ is None:
+        return text
+    return f"{text}\nCaused by:\n{format_redacted_traceback(error.__cause__)}"
+
+
+def _add_request_id(record: logging.LogRecord) -> bool:
+    record.request_id = current_request_id.get()
+    return True

@@ -1,0 +1,1 @@
+"""Plain ASGI middleware, which costs far less per request than `BaseHTTPMiddleware`."""
