@@ -23,6 +23,12 @@ class FakeCodeSender:
         self.sent_codes.append(SentCode(contact, code))
         logger.info("Sign-in code for %s: %s", contact, code)
 
+    def find_latest_code(self, contact: str | None = None) -> SentCode | None:
+        for sent_code in reversed(self.sent_codes):
+            if contact is None or sent_code.contact == contact:
+                return sent_code
+        return None
+
 
 @dataclass
 class FakePushGateway:

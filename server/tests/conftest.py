@@ -1,13 +1,20 @@
 """Each test run has its own database, and each test its own business in it."""
 
-from datetime import UTC, datetime
+from contextlib import ExitStack, contextmanager
+from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import create_engine, insert
 
-from dev.databases import drop_database, get_database_url, prepare_database, replace_database_name
+from dev.databases import (
+    DatabaseSetupError,
+    drop_database,
+    get_database_url,
+    prepare_database,
+    replace_database_name,
+)
 from dev.gateways import FakeCodeSender, FakePushGateway
 from stallbook.app import create_app
 from stallbook.auth.access_tokens import encode_access_token
@@ -16,14 +23,32 @@ from stallbook.database import build_driver_url
 from stallbook.gateways import Gateways
 from stallbook.models import businesses, members, users
 from tests.api_client import ApiClient
+from tests.database_proxy import DatabaseProxy
+from tests.servers import serve_in_thread
+
+
+@contextmanager
+def create_temporary_database():
+    try:
+        url = replace_database_name(get_database_url(), f"stallbook_test_{uuid4().hex[:8]}")
+        prepare_database(url)
+    except DatabaseSetupError as error:
+        pytest.exit(str(error), returncode=1)
+    yield url
+    drop_database(url)
 
 
 @pytest.fixture(scope="session")
 def database_url():
-    url = replace_database_name(get_database_url(), f"stallbook_test_{uuid4().hex[:8]}")
-    prepare_database(url)
-    yield url
-    drop_database(url)
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture
+def empty_database_url():
+    """A second database, for a test that affects every business or every connection."""
+    with create_temporary_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")
@@ -52,6 +77,18 @@ def gateways():
 def http_client(settings, gateways):
     with TestClient(create_app(settings, gateways)) as client:
         yield client
+
+
+@pytest.fixture
+def create_http_client(settings, gateways):
+    """Return a factory of clients that each have their own app and client address."""
+    with ExitStack() as exit_stack:
+
+        def create(gateways=gateways, **setting_overrides):
+            app = create_app(settings.model_copy(update=setting_overrides), gateways)
+            return exit_stack.enter_context(TestClient(app, client=(uuid4().hex, 0)))
+
+        yield create
 
 
 @pytest.fixture(scope="session")
@@ -107,3 +144,16 @@ def other_business_api(create_member_api):
 @pytest.fixture
 def buyer(api):
     return api.create_buyer()
+
+
+@pytest.fixture
+def advance_clock(time_machine):
+    """Stop the wall clock, and return a function that moves it forward."""
+    time_machine.move_to(datetime.now(UTC), tick=False)
+    return lambda **duration: time_machine.shift(timedelta(**duration))
+
+
+@pytest.fixture
+def database_proxy(database_url):
+    with serve_in_thread(DatabaseProxy(database_url)) as proxy:
+        yield proxy
