@@ -1,0 +1,111 @@
+"""Previews and imports buyers with their opening balances."""
+
+import asyncio
+from collections import Counter
+from datetime import datetime
+from uuid import uuid4
+
+from sqlalchemy import select
+
+from stallbook.buyers.creation import insert_buyers
+from stallbook.buyers.schemas import BuyerCreate
+from stallbook.events import EventType
+from stallbook.idempotency import CreateResult
+from stallbook.imports.errors import build_file_error
+from stallbook.imports.parsing import ParsedFile, parse_file
+from stallbook.imports.schemas import (
+    ImportFileErrorReason,
+    ImportPreview,
+    ImportRow,
+    ImportRowStatus,
+    ImportTotals,
+)
+from stallbook.imports.template import write_template
+from stallbook.ledger.names import normalize_name
+from stallbook.ledger.trading_days import CHINA_TIME_ZONE
+from stallbook.models import buyers
+from stallbook.spreadsheets.downloads import Download, create_download
+from stallbook.spreadsheets.languages import Language
+from stallbook.transactions import BusinessTransaction, Caller, read_business, write_business
+
+
+async def get_import_template(caller: Caller, language: Language) -> Download:
+    await _require_owner(caller)
+    return await create_download(
+        "buyer-import.xlsx", language, lambda writer: asyncio.to_thread(write_template, writer)
+    )
+
+
+async def preview_import(caller: Caller, content: bytes) -> ImportPreview:
+    await _require_owner(caller)
+    parsed_file = await _parse_in_thread(content)
+    async with read_business(caller) as read:
+        await _mark_existing_buyers(read, parsed_file.rows)
+    return ImportPreview(
+        rows=parsed_file.rows,
+        totals=_calculate_totals(parsed_file.rows),
+        ignored_columns=parsed_file.ignored_columns,
+        ignored_sheets=parsed_file.ignored_sheets,
+    )
+
+
+async def import_buyers(caller: Caller, content: bytes) -> CreateResult[ImportTotals]:
+    await _require_owner(caller)
+    rows = (await _parse_in_thread(content)).rows
+    if error_count := _calculate_totals(rows).error_count:
+        message = f"errorCount={error_count}; the preview lists each row's errors"
+        raise build_file_error(ImportFileErrorReason.ROWS_HAVE_ERRORS, message)
+    async with write_business(caller, EventType.BUYER_UPDATED) as write:
+        # The role can change while the file is parsed.
+        write.require_owner()
+        await _mark_existing_buyers(write, rows)
+        requests = [_build_request(row) for row in rows if row.status is ImportRowStatus.NEW]
+        if requests:
+            await insert_buyers(write, requests)
+        else:
+            write.set_rollback_only()
+    return CreateResult(_calculate_totals(rows), is_new=bool(requests))
+
+
+async def _require_owner(caller: Caller) -> None:
+    async with read_business(caller) as read:
+        read.require_owner()
+
+
+async def _parse_in_thread(content: bytes) -> ParsedFile:
+    return await asyncio.to_thread(parse_file, content, datetime.now(CHINA_TIME_ZONE).date())
+
+
+async def _mark_existing_buyers(transaction: BusinessTransaction, rows: list[ImportRow]) -> None:
+    statement = select(buyers.c.normalized_name).where(
+        buyers.c.business_id == transaction.business_id, ~buyers.c.deleted
+    )
+    existing_names = set(await transaction.connection.scalars(statement))
+    for row in rows:
+        if row.status is ImportRowStatus.NEW and normalize_name(row.name) in existing_names:
+            row.status = ImportRowStatus.EXISTING
+
+
+def _calculate_totals(rows: list[ImportRow]) -> ImportTotals:
+    status_counts = Counter(row.status for row in rows)
+    new_rows = [row for row in rows if row.status is ImportRowStatus.NEW]
+    return ImportTotals(
+        row_count=len(rows),
+        new_count=len(new_rows),
+        existing_count=status_counts[ImportRowStatus.EXISTING],
+        error_count=status_counts[ImportRowStatus.ERROR],
+        debt=sum(row.debt for row in new_rows),
+        deposit=sum(row.deposit for row in new_rows),
+    )
+
+
+def _build_request(row: ImportRow) -> BuyerCreate:
+    return BuyerCreate(
+        client_id=uuid4(),
+        name=row.name,
+        phone=row.phone,
+        note=row.note,
+        opening_debt=row.debt,
+        opening_debt_on=row.date,
+        opening_deposit=row.deposit,
+    )

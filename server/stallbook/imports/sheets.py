@@ -1,0 +1,85 @@
+"""The rows of text to which every file format is converted."""
+
+import re
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+
+from stallbook.imports.errors import build_file_error
+from stallbook.imports.limits import MAX_CELL_COUNT
+from stallbook.imports.schemas import ImportFileErrorReason
+
+ZERO_WIDTH_CHARACTERS = re.compile(r"[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
+SPACES_AND_CONTROL_CHARACTERS = re.compile(r"[\s\x00-\x1f\x7f-\x9f\ud800-\udfff]+")
+
+
+@dataclass(frozen=True)
+class UnevaluatedFormula:
+    """A formula that was saved without its result."""
+
+    text: str
+
+    def __str__(self) -> str:
+        return self.text
+
+
+Cell = str | UnevaluatedFormula
+
+
+@dataclass(frozen=True, slots=True)
+class SheetRow:
+    number: int
+    cells: list[Cell]
+
+    def get_cell(self, index: int | None) -> Cell:
+        return self.cells[index] if index is not None and index < len(self.cells) else ""
+
+
+@dataclass(frozen=True)
+class Sheet:
+    """`rows` omits empty rows."""
+
+    name: str
+    rows: list[SheetRow]
+    is_delimited_text: bool = False
+
+
+class RowConverter:
+    """Converts the rows of one file, and refuses the file once it exceeds MAX_CELL_COUNT."""
+
+    def __init__(self) -> None:
+        self._cell_count = 0
+
+    def convert_rows(self, value_rows: Iterable[Sequence[object]]) -> list[SheetRow]:
+        rows = []
+        for number, values in enumerate(value_rows, start=1):
+            self._cell_count += max(len(values), 1)
+            check_cell_count(self._cell_count)
+            cells = [_convert_value(value) for value in values]
+            if any(cells):
+                rows.append(SheetRow(number, cells))
+        return rows
+
+
+def check_cell_count(cell_count: int) -> None:
+    if cell_count > MAX_CELL_COUNT:
+        raise build_file_error(
+            ImportFileErrorReason.SHEET_TOO_LARGE,
+            f"cellCount={cell_count} exceeds maxCellCount={MAX_CELL_COUNT}",
+        )
+
+
+def _convert_value(value: object) -> Cell:
+    match value:
+        case None | "":
+            return ""
+        case UnevaluatedFormula():
+            return value
+        case datetime():
+            return value.date().isoformat()
+        case float():
+            # Six decimals remove the binary rounding error of a formula such as 1000.1 - 1000.
+            return f"{value:.6f}".rstrip("0").rstrip(".")
+        case _:
+            text = ZERO_WIDTH_CHARACTERS.sub("", str(value))
+            return SPACES_AND_CONTROL_CHARACTERS.sub(" ", text).strip()
