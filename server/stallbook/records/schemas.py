@@ -109,6 +109,8 @@ LedgerRecord = Annotated[
 
 
 class AuditDetails(ApiModel):
+    """`oldValue` and `newValue` are notes for `note_changed` and plates for `truckload_changed`."""
+
     reason: str | None = None
     provisional_no: str | None = None
     printed_no: str | None = None

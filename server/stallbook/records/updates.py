@@ -5,7 +5,7 @@ from uuid import UUID
 from stallbook.errors import RecordAlreadyVoidError, ValidationFailedError
 from stallbook.events import EventType
 from stallbook.ledger.enums import AuditAction, RecordType
-from stallbook.models import records
+from stallbook.models import records, truckloads
 from stallbook.records.audit import insert_audit_event
 from stallbook.records.links import require_movable_sale
 from stallbook.records.queries import load_record
@@ -57,9 +57,16 @@ async def _change_truckload(write: BusinessWrite, sale: TableRow, request: Recor
         await link_sale(write, request.truckload_id, sale.amount)
     await update_row(write, records, sale.id, truckload_id=request.truckload_id)
     details = AuditDetails(
-        old_value=str(sale.truckload_id) if sale.truckload_id else None,
-        new_value=str(request.truckload_id) if request.truckload_id else None,
+        old_value=await _get_plate(write, sale.truckload_id),
+        new_value=await _get_plate(write, request.truckload_id),
     )
     await insert_audit_event(
         write, sale.id, AuditAction.TRUCKLOAD_CHANGED, request.device_id, details
     )
+
+
+async def _get_plate(write: BusinessWrite, truckload_id: UUID | None) -> str | None:
+    if truckload_id is None:
+        return None
+    truckload = await get_row(write, truckloads, truckload_id)
+    return str(truckload.plate)
