@@ -36,6 +36,23 @@ def build_deposit_body(buyer, **fields):
     return build_record_body(buyer, **({"amount": 10_000, "method": "cash"} | fields))
 
 
+def build_credit_note_body(sale, **fields):
+    return build_record_body(None, **({"saleId": sale["id"], "reason": "烂果"} | fields))
+
+
+def build_sale_line(**fields):
+    return {"product": "西红柿", "qty": "25", "unit": "斤", "unitPrice": 280} | fields
+
+
+def build_replaced_record(record):
+    return {"id": record["id"], "reason": "金额错了"}
+
+
+def build_truckload_body(**fields):
+    defaults = {"plate": "鲁V·3K582", "supplier": "寿光货主", "arrivedOn": "2027-01-07"}
+    return {"clientId": generate_id()} | defaults | fields
+
+
 class ApiClient:
     """HTTP methods return the response; the other methods assert success and return its JSON."""
 
@@ -54,6 +71,13 @@ class ApiClient:
 
     def post(self, path, body=None):
         return self.http_client.post(path, json=body, headers=self.headers)
+
+    def post_text(self, path, json_text):
+        headers = self.headers | {"Content-Type": "application/json"}
+        return self.http_client.post(path, content=json_text, headers=headers)
+
+    def post_void(self, record, reason="开错了"):
+        return self.post(f"/records/{record['id']}/void", {"reason": reason})
 
     def patch(self, path, body):
         return self.http_client.patch(path, json=body, headers=self.headers)
@@ -82,8 +106,7 @@ class ApiClient:
         return parse_success(self.post("/deposits", build_deposit_body(buyer, **fields)))
 
     def create_credit_note(self, sale, **fields):
-        body = build_record_body(None, **({"saleId": sale["id"], "reason": "烂果"} | fields))
-        return parse_success(self.post("/credit-notes", body))
+        return parse_success(self.post("/credit-notes", build_credit_note_body(sale, **fields)))
 
     def create_deposit_refund(self, buyer, **fields):
         return parse_success(self.post("/deposit-refunds", build_deposit_body(buyer, **fields)))
@@ -92,12 +115,10 @@ class ApiClient:
         return parse_success(self.get(f"/records/{record['id']}"))
 
     def void_record(self, record, reason="开错了"):
-        return parse_success(self.post(f"/records/{record['id']}/void", {"reason": reason}))
+        return parse_success(self.post_void(record, reason))
 
     def create_truckload(self, **fields):
-        defaults = {"plate": "鲁V·3K582", "supplier": "寿光货主", "arrivedOn": "2027-01-07"}
-        body = {"clientId": generate_id()} | defaults | fields
-        return parse_success(self.post("/truckloads", body))
+        return parse_success(self.post("/truckloads", build_truckload_body(**fields)))
 
     def get_truckload(self, truckload):
         return parse_success(self.get(f"/truckloads/{truckload['id']}"))
@@ -109,3 +130,15 @@ class ApiClient:
     def settle_truckload(self, truckload):
         body = {"expectedNetAmount": self.get_truckload(truckload)["netAmount"]}
         return parse_success(self.post(f"/truckloads/{truckload['id']}/settle", body))
+
+    def get_snapshot(self):
+        return parse_success(self.get("/snapshot"))
+
+    def get_changes(self, since):
+        return parse_success(self.get("/changes", since=since))
+
+    def get_ledger_state(self):
+        """Return every row and the version of the business, for comparison with a later state."""
+        state = self.get_changes(since=0)
+        del state["serverTime"]
+        return state
