@@ -1,5 +1,3 @@
-from http import HTTPStatus
-
 from fastapi import APIRouter, Request
 
 from stallbook.auth import codes, sessions
@@ -15,39 +13,39 @@ from stallbook.dependencies import EngineDep, GatewaysDep, SettingsDep, UserIdDe
 router = APIRouter(tags=["auth"])
 
 
-@router.post("/auth/request-code", status_code=HTTPStatus.NO_CONTENT)
+@router.post("/auth/request-code", status_code=204)
 async def request_code(
-    body: CodeRequest,
-    request: Request,
+    request: CodeRequest,
+    http_request: Request,
     engine: EngineDep,
     settings: SettingsDep,
     gateways: GatewaysDep,
 ) -> None:
-    client_address = request.client.host if request.client else "unknown"
-    await codes.request_code(engine, settings, gateways, body.contact, client_address)
+    client_address = http_request.client.host if http_request.client else "unknown"
+    await codes.request_code(engine, settings, gateways, request.contact, client_address)
 
 
 @router.post("/auth/verify")
 async def verify_code(
-    body: CodeVerification, engine: EngineDep, settings: SettingsDep
+    request: CodeVerification, engine: EngineDep, settings: SettingsDep
 ) -> AuthSession:
-    return await codes.verify_code(engine, settings, body.contact, body.code)
+    return await codes.verify_code(engine, settings, request.contact, request.code)
 
 
 @router.post("/auth/refresh")
 async def refresh_session(
-    body: RefreshTokenRequest, engine: EngineDep, settings: SettingsDep
+    request: RefreshTokenRequest, engine: EngineDep, settings: SettingsDep
 ) -> AuthSession:
-    return await sessions.refresh_session(engine, settings, body.refresh_token)
+    return await sessions.refresh_session(engine, settings, request.refresh_token)
 
 
-@router.post("/auth/sign-out", status_code=HTTPStatus.NO_CONTENT)
-async def sign_out(body: RefreshTokenRequest, engine: EngineDep, settings: SettingsDep) -> None:
-    await sessions.sign_out(engine, settings, body.refresh_token)
+@router.post("/auth/sign-out", status_code=204)
+async def sign_out(request: RefreshTokenRequest, engine: EngineDep, settings: SettingsDep) -> None:
+    await sessions.sign_out(engine, settings, request.refresh_token)
 
 
-@router.post("/push-tokens", status_code=HTTPStatus.NO_CONTENT)
+@router.post("/push-tokens", status_code=204)
 async def register_push_token(
-    body: PushTokenCreate, user_id: UserIdDep, gateways: GatewaysDep
+    request: PushTokenCreate, user_id: UserIdDep, gateways: GatewaysDep
 ) -> None:
-    await gateways.push_gateway.register(user_id, body.token)
+    await gateways.push_gateway.register(user_id, request.token)

@@ -1,4 +1,3 @@
-from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
@@ -15,6 +14,7 @@ from stallbook.businesses.schemas import (
     MemberUpdate,
 )
 from stallbook.dependencies import EngineDep, PathCallerDep, UserIdDep
+from stallbook.idempotency import describe_repeat_response
 
 router = APIRouter(tags=["businesses"])
 
@@ -26,23 +26,27 @@ async def list_businesses(engine: EngineDep, user_id: UserIdDep) -> list[Busines
     return await service.list_businesses(engine, user_id)
 
 
-@router.post("/businesses", status_code=HTTPStatus.CREATED)
+@router.post("/businesses", status_code=201, responses=describe_repeat_response(BusinessWithRole))
 async def create_business(
-    body: BusinessCreate, engine: EngineDep, user_id: UserIdDep, response: Response
+    request: BusinessCreate, engine: EngineDep, user_id: UserIdDep, response: Response
 ) -> BusinessWithRole:
-    result = await service.create_business(engine, user_id, body)
+    result = await service.create_business(engine, user_id, request)
     response.status_code = result.status_code
     return result.row
 
 
 @router.patch("/businesses/{businessId}")
-async def update_business(body: BusinessUpdate, caller: PathCallerDep) -> BusinessWithRole:
-    return await service.update_business(caller, body)
+async def update_business(request: BusinessUpdate, caller: PathCallerDep) -> BusinessWithRole:
+    return await service.update_business(caller, request)
 
 
-@router.post("/businesses/{businessId}/invites", status_code=HTTPStatus.CREATED)
-async def create_invite(body: InviteCreate, caller: PathCallerDep, response: Response) -> Member:
-    result = await invites.create_invite(caller, body)
+@router.post(
+    "/businesses/{businessId}/invites",
+    status_code=201,
+    responses={200: {"model": Member, "description": "The contact is already invited or active"}},
+)
+async def create_invite(request: InviteCreate, caller: PathCallerDep, response: Response) -> Member:
+    result = await invites.create_invite(caller, request)
     response.status_code = result.status_code
     return result.row
 
@@ -63,10 +67,12 @@ async def list_members(caller: PathCallerDep) -> list[Member]:
 
 
 @router.patch("/businesses/{businessId}/members/{memberId}")
-async def update_member(member_id: MemberId, body: MemberUpdate, caller: PathCallerDep) -> Member:
-    return await members.update_member(caller, member_id, body)
+async def update_member(
+    member_id: MemberId, request: MemberUpdate, caller: PathCallerDep
+) -> Member:
+    return await members.update_member(caller, member_id, request)
 
 
-@router.delete("/businesses/{businessId}/members/{memberId}", status_code=HTTPStatus.NO_CONTENT)
+@router.delete("/businesses/{businessId}/members/{memberId}", status_code=204)
 async def remove_member(member_id: MemberId, caller: PathCallerDep) -> None:
     await members.remove_member(caller, member_id)

@@ -1,0 +1,1 @@
+"""The demo businesses of the dev server."""
