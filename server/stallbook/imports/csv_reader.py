@@ -31,7 +31,8 @@ def read_csv(content: bytes) -> list[Sheet]:
 
 
 def _decode_text(content: bytes) -> str:
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
+    # The default threshold rejects valid text that has many symbols or rare characters.
+    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1.0).best()
     if match is None:
         raise build_file_error(
             ImportFileErrorReason.UNSUPPORTED_FORMAT,

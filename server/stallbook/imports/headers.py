@@ -10,6 +10,8 @@ from stallbook.imports.schemas import ImportColumn, ImportFileErrorReason
 from stallbook.imports.sheets import Cell, Sheet, SheetRow
 
 HEADER_SEARCH_ROW_COUNT = 20
+# The first of these is imported, and the preview reports the others as ignored.
+REPEATABLE_COLUMNS = {ImportColumn.PHONE, ImportColumn.NOTE}
 
 # Matched against normalized headers. 金额, 余额, "amount" and "balance" are absent on purpose:
 # each can mean either debt or deposit.
@@ -70,11 +72,11 @@ def _index_columns(row: SheetRow) -> dict[ImportColumn, int]:
     column_indexes: dict[ImportColumn, int] = {}
     for index, cell in enumerate(row.cells):
         column = _match_column(cell)
-        if column in column_indexes:
+        if column in column_indexes and column not in REPEATABLE_COLUMNS:
             message = f"rowNumber={row.number} has more than one header for column={column}"
             raise build_file_error(ImportFileErrorReason.DUPLICATE_COLUMN, message, column)
         if column is not None:
-            column_indexes[column] = index
+            column_indexes.setdefault(column, index)
     return column_indexes
 
 

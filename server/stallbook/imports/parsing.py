@@ -23,11 +23,12 @@ from stallbook.imports.sheets import Cell, Sheet, SheetRow
 from stallbook.imports.values import parse_amount
 from stallbook.ledger.names import normalize_name
 
-# Both patterns are matched against lower-case text without spaces.
+# The patterns are matched against lower-case text without spaces.
 TOTAL_LABEL = re.compile(r"((本页)?(合计|总计|共计|小计)(金额|欠款)?|(grand|sub)?totals?)([:(].*)?")
 FOOTNOTE = re.compile(
     r"(注|备注|说明|制表人?|审核人?|(制表|打印|导出)(日期|时间)|notes?|source):.*"
 )
+DIVIDER = re.compile(r"[-–—=_*~`./]+|\(?以下空白\)?")
 ROW_NUMBER_HEADERS = {"序号", "编号", "#", "no", "no.", "id"}
 
 
@@ -63,7 +64,7 @@ def _find_buyer_sheet(sheets: list[Sheet]) -> tuple[Sheet, Header]:
 
 
 def _is_buyer_row(row: SheetRow, header: Header) -> bool:
-    """Exclude titles, repeated headers, numbered but empty rows, totals and footnotes."""
+    """Exclude titles, repeated headers, numbered but empty rows, totals, footnotes and dividers."""
     if row.number <= header.row.number or row.cells == header.row.cells:
         return False
     if not any(row.get_cell(index) for index in header.column_indexes.values()):
@@ -74,7 +75,8 @@ def _is_buyer_row(row: SheetRow, header: Header) -> bool:
     name_label = _normalize_label(name or filled_cells[0])
     if TOTAL_LABEL.fullmatch(first_label) or TOTAL_LABEL.fullmatch(name_label):
         return False
-    return not all(FOOTNOTE.fullmatch(_normalize_label(cell)) for cell in filled_cells)
+    labels = map(_normalize_label, filled_cells)
+    return not all(FOOTNOTE.fullmatch(label) or DIVIDER.fullmatch(label) for label in labels)
 
 
 def _normalize_label(cell: Cell) -> str:

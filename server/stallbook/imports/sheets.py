@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from stallbook.imports.errors import build_file_error
-from stallbook.imports.limits import MAX_CELL_COUNT
+from stallbook.imports.limits import MAX_CELL_COUNT, MAX_SHEET_ROW_COUNT
 from stallbook.imports.schemas import ImportFileErrorReason
 
 ZERO_WIDTH_CHARACTERS = re.compile(r"[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
@@ -45,7 +45,7 @@ class Sheet:
 
 
 class RowConverter:
-    """Converts the rows of one file, and refuses the file once it exceeds MAX_CELL_COUNT."""
+    """Converts the rows of one file, and refuses the file as soon as it is too large."""
 
     def __init__(self) -> None:
         self._cell_count = 0
@@ -53,19 +53,20 @@ class RowConverter:
     def convert_rows(self, value_rows: Iterable[Sequence[object]]) -> list[SheetRow]:
         rows = []
         for number, values in enumerate(value_rows, start=1):
-            self._cell_count += max(len(values), 1)
-            check_cell_count(self._cell_count)
+            self._cell_count += len(values)
+            check_sheet_size(number, self._cell_count)
             cells = [_convert_value(value) for value in values]
             if any(cells):
                 rows.append(SheetRow(number, cells))
         return rows
 
 
-def check_cell_count(cell_count: int) -> None:
-    if cell_count > MAX_CELL_COUNT:
+def check_sheet_size(row_count: int, cell_count: int) -> None:
+    if row_count > MAX_SHEET_ROW_COUNT or cell_count > MAX_CELL_COUNT:
         raise build_file_error(
             ImportFileErrorReason.SHEET_TOO_LARGE,
-            f"cellCount={cell_count} exceeds maxCellCount={MAX_CELL_COUNT}",
+            f"rowCount={row_count} exceeds {MAX_SHEET_ROW_COUNT}"
+            f" or cellCount={cell_count} exceeds {MAX_CELL_COUNT}",
         )
 
 

@@ -14,7 +14,7 @@ from openpyxl.worksheet.worksheet import Worksheet
 from stallbook.imports.errors import build_file_error
 from stallbook.imports.limits import MAX_COMPRESSION_RATIO, MAX_INFLATED_BYTES
 from stallbook.imports.schemas import ImportFileErrorReason
-from stallbook.imports.sheets import RowConverter, Sheet, UnevaluatedFormula, check_cell_count
+from stallbook.imports.sheets import RowConverter, Sheet, UnevaluatedFormula, check_sheet_size
 
 WORKBOOK_ENTRY_NAME = "xl/workbook.xml"
 COMPRESSION_TYPES = {zipfile.ZIP_STORED, zipfile.ZIP_DEFLATED}
@@ -67,7 +67,8 @@ def _check_archive(archive: zipfile.ZipFile) -> None:
 
 
 def _iterate_values(result_sheet: Worksheet, formula_sheet: Worksheet) -> Iterator[list[object]]:
-    check_cell_count((result_sheet.max_row or 0) * (result_sheet.max_column or 0))
+    row_count = result_sheet.max_row or 0
+    check_sheet_size(row_count, row_count * (result_sheet.max_column or 0))
     # Some programs declare a dimension smaller than the data, to which openpyxl would truncate it.
     result_sheet.reset_dimensions()
     formula_sheet.reset_dimensions()

@@ -12,7 +12,6 @@ from stallbook.models import members, records
 from stallbook.records.queries import IS_OPEN_SALE
 from stallbook.reports.filters import IS_COUNTED_SALE, build_date_condition, select_records
 from stallbook.reports.products import load_product_sales
-from stallbook.reports.requests import DateRange
 from stallbook.reports.schemas import ClerkTotals, DailySales, DailySummary, DebtAgeBucket
 from stallbook.reports.sums import RecordGroup, load_record_groups, sum_integers
 from stallbook.reports.totals import calculate_period_totals
@@ -31,8 +30,7 @@ async def get_daily_summary(caller: Caller, trading_date: date | None) -> DailyS
     async with read_business(caller) as read:
         today = get_trading_date(datetime.now(UTC), read.day_start_hour)
         trading_date = trading_date or today
-        date_range = DateRange(from_date=trading_date, to_date=trading_date)
-        day_records = select_records(read, build_date_condition(read, date_range))
+        day_records = select_records(read, build_date_condition(read, trading_date, trading_date))
         groups = await load_record_groups(
             read, day_records.where(HAS_ANY_TYPE, ~records.c.is_opening)
         )
@@ -79,7 +77,7 @@ async def _load_clerk_names(read: BusinessRead) -> dict[UUID, str]:
 async def _load_daily_sales(read: BusinessRead, last_date: date) -> list[DailySales]:
     first_date = last_date - timedelta(days=CHART_DAY_COUNT - 1)
     start = get_trading_day_start(first_date, read.day_start_hour)
-    is_in_range = build_date_condition(read, DateRange(from_date=first_date, to_date=last_date))
+    is_in_range = build_date_condition(read, first_date, last_date)
     day_index = func.date_part("day", records.c.created_at - start).label("day_index")
     result = await read.connection.execute(
         select_records(read, IS_COUNTED_SALE, is_in_range)

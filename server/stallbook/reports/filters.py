@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from datetime import timedelta
+from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, func, literal, select, true
@@ -11,7 +11,7 @@ from stallbook.ledger.enums import RecordType
 from stallbook.ledger.trading_days import get_trading_day_start
 from stallbook.models import allocations, records
 from stallbook.records.queries import IS_ALLOCATED_SALE, IS_OPEN_SALE
-from stallbook.reports.requests import DateRange, ReportFilter, ReportTab
+from stallbook.reports.requests import ReportFilter, ReportTab
 from stallbook.reports.sums import RecordSelection, sum_integers
 from stallbook.transactions import BusinessRead
 
@@ -49,7 +49,8 @@ def select_counted_records(
     read: BusinessRead, tab: ReportTab, report_filter: ReportFilter
 ) -> RecordSelection:
     """Select the report's records with the amounts that its totals count."""
-    statement = select_records(read, TAB_CONDITIONS[tab], build_date_condition(read, report_filter))
+    is_in_range = build_date_condition(read, report_filter.from_date, report_filter.to_date)
+    statement = select_records(read, TAB_CONDITIONS[tab], is_in_range)
     if report_filter.buyer:
         statement = statement.where(records.c.buyer_id == report_filter.buyer)
     if report_filter.clerk:
@@ -63,13 +64,16 @@ def select_counted_records(
     return statement.where(records.c.truckload_id == report_filter.truckload)
 
 
-def build_date_condition(read: BusinessRead, date_range: DateRange) -> ColumnElement[bool]:
+def build_date_condition(
+    read: BusinessRead, from_date: date | None, to_date: date | None
+) -> ColumnElement[bool]:
+    """Match the trading days from `from_date` to `to_date`, both inclusive."""
     conditions = []
-    if date_range.from_date:
-        start = get_trading_day_start(date_range.from_date, read.day_start_hour)
+    if from_date:
+        start = get_trading_day_start(from_date, read.day_start_hour)
         conditions.append(records.c.created_at >= start)
-    if date_range.to_date:
-        end = get_trading_day_start(date_range.to_date + timedelta(days=1), read.day_start_hour)
+    if to_date:
+        end = get_trading_day_start(to_date + timedelta(days=1), read.day_start_hour)
         conditions.append(records.c.created_at < end)
     return and_(true(), *conditions)
 

@@ -46,7 +46,7 @@ async def load_statement(read: BusinessRead, buyer_id: UUID, date_range: DateRan
 def _select_buyer_records(
     read: BusinessRead, buyer: Buyer, date_range: DateRange
 ) -> RecordSelection:
-    is_in_range = build_date_condition(read, date_range)
+    is_in_range = build_date_condition(read, date_range.from_date, date_range.to_date)
     return select_records(read, records.c.buyer_id == buyer.id, ~records.c.voided, is_in_range)
 
 
