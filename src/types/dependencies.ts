@@ -60,6 +60,7 @@ export interface FileExchange {
   pickSpreadsheet(): Promise<PickedFile | null>;
   shareFile(file: SharedFile): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Shares the view as `<name>.png`. */
   shareViewImage(view: RefObject<View | null>, name: string): Promise<void>;
 }
 

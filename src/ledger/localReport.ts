@@ -1,0 +1,183 @@
+import type {GetReportData, ReportTab, ReportTotals} from '../api/generated';
+import type {DisplayRecord, DisplaySale} from '../types/ledger';
+import {getTradingDate} from '../utils/dates';
+import {getSaleStatus} from './saleTotals';
+
+export type ReportFilters = Omit<
+  NonNullable<GetReportData['query']>,
+  'cursor' | 'limit'
+>;
+
+export interface ReportScope {
+  tab: ReportTab;
+  filters: ReportFilters;
+  dayStartHour: number;
+}
+
+export interface Report {
+  /** Newest first. */
+  rows: DisplayRecord[];
+  /** Null until the server has answered. */
+  totals: ReportTotals | null;
+}
+
+/** Adds this device's records that `report` does not reflect yet, given oldest first. */
+export function addLocalRecords(
+  report: Report,
+  localRecords: readonly DisplayRecord[],
+  scope: ReportScope,
+): Report {
+  if (localRecords.length === 0) {
+    return report;
+  }
+  const coverage = sumAllocationsBySaleId(localRecords);
+  const newRows = localRecords
+    .filter(record => matchesFilters(record, scope))
+    .reverse();
+  const rows = [...newRows, ...report.rows]
+    .map(row =>
+      row.type === 'sale' ? applyCoverage(row, coverage.get(row.id)) : row,
+    )
+    .filter(row => belongsToTab(row, scope.tab));
+  const totals =
+    report.totals &&
+    addToTotals(addToTotals(report.totals, report.rows, -1), rows, 1);
+  return {rows, totals};
+}
+
+interface Coverage {
+  amount: number;
+  writeOff: number;
+}
+
+function sumAllocationsBySaleId(
+  records: readonly DisplayRecord[],
+): Map<string, Coverage> {
+  const coverage = new Map<string, Coverage>();
+  const allocations = records.flatMap(record =>
+    record.type === 'repayment' ? record.allocations : [],
+  );
+  for (const {saleId, amount, writeOff} of allocations) {
+    const sum = coverage.get(saleId) ?? {amount: 0, writeOff: 0};
+    coverage.set(saleId, {
+      amount: sum.amount + amount,
+      writeOff: sum.writeOff + writeOff,
+    });
+  }
+  return coverage;
+}
+
+function applyCoverage(
+  sale: DisplaySale,
+  coverage: Coverage | undefined,
+): DisplaySale {
+  if (!coverage) {
+    return sale;
+  }
+  const outstanding = Math.max(
+    0,
+    sale.outstanding - coverage.amount - coverage.writeOff,
+  );
+  const status = getSaleStatus({total: sale.total, outstanding});
+  return {
+    ...sale,
+    outstanding,
+    status,
+    writeOff: sale.writeOff + coverage.writeOff,
+  };
+}
+
+function belongsToTab(record: DisplayRecord, tab: ReportTab): boolean {
+  switch (record.type) {
+    case 'sale':
+      return (
+        tab === 'sales' || tab === (record.outstanding > 0 ? 'unpaid' : 'paid')
+      );
+    case 'repayment':
+      return tab === 'repayments';
+    case 'deposit':
+      return tab === 'deposits';
+    default:
+      return tab === 'corrections';
+  }
+}
+
+function matchesFilters(
+  record: DisplayRecord,
+  {filters, dayStartHour}: ReportScope,
+): boolean {
+  const {from, to, buyer, clerk, truckload, receiptNo} = filters;
+  const matchesIds =
+    (!buyer || record.buyerId === buyer) &&
+    (!clerk || record.createdBy === clerk) &&
+    (!truckload ||
+      (record.type === 'sale' && record.truckloadId === truckload)) &&
+    (!receiptNo || record.provisionalNo === receiptNo.trim().toUpperCase());
+  if (!matchesIds) {
+    return false;
+  }
+  const date = getTradingDate(record.createdAt, dayStartHour);
+  return (!from || from <= date) && (!to || date <= to);
+}
+
+function addToTotals(
+  totals: ReportTotals,
+  rows: DisplayRecord[],
+  sign: 1 | -1,
+): ReportTotals {
+  const sums = {...totals};
+  for (const row of rows) {
+    for (const [field, amount] of Object.entries(getTotalsOfRecord(row))) {
+      sums[field as keyof ReportTotals] += sign * amount;
+    }
+  }
+  return sums;
+}
+
+const TOTALS_FIELD_BY_METHOD = {
+  cash: 'cashAmount',
+  transfer: 'transferAmount',
+  deposit: 'depositUsed',
+} as const;
+
+/** Covers only the record types and fields that a local record can add or change. */
+function getTotalsOfRecord(record: DisplayRecord): Partial<ReportTotals> {
+  switch (record.type) {
+    case 'sale': {
+      const {total, paidNow, depositUsed, writeOff, outstanding} = record;
+      return {
+        recordCount: 1,
+        total,
+        depositUsed,
+        writeOff,
+        outstanding,
+        repaidAmount: total - paidNow - depositUsed - writeOff - outstanding,
+        [TOTALS_FIELD_BY_METHOD[record.paymentMethod ?? 'cash']]: paidNow,
+      };
+    }
+    case 'repayment': {
+      const {received, writeOff, excessAmount} = record;
+      const methodField = TOTALS_FIELD_BY_METHOD[record.method];
+      return {
+        recordCount: 1,
+        total: received,
+        received,
+        writeOff,
+        excessAmount,
+        [methodField]: received,
+      };
+    }
+    case 'deposit': {
+      const {amount} = record;
+      const methodField = TOTALS_FIELD_BY_METHOD[record.method ?? 'cash'];
+      return {
+        recordCount: 1,
+        total: amount,
+        received: amount,
+        [methodField]: amount,
+      };
+    }
+    default:
+      return {};
+  }
+}

@@ -1,0 +1,134 @@
+import type {
+  BuyerAccount,
+  DisplayDeposit,
+  DisplayRecord,
+  DisplayRepayment,
+  DisplaySale,
+} from '../types/ledger';
+import type {QueueEntryOf, RecordOperation} from '../types/queue';
+import {allocateRepayment} from './allocation';
+import {calculateLineAmount, getSaleStatus} from './saleTotals';
+
+export type RecordEntry = QueueEntryOf<RecordOperation['type']>;
+
+type Balances = Pick<
+  BuyerAccount,
+  'debtBalance' | 'depositBalance' | 'openSales'
+>;
+
+type CommonFields = Omit<DisplayRecord, 'type' | 'buyerId'>;
+
+const WALK_IN_BALANCES: Balances = {
+  debtBalance: 0,
+  depositBalance: 0,
+  openSales: [],
+};
+
+/** Calculates the record that the server will store if `buyer` does not change first. */
+export function buildPendingRecord(
+  entry: RecordEntry,
+  businessId: string,
+  buyer: Balances = WALK_IN_BALANCES,
+): DisplayRecord {
+  const common: CommonFields = {
+    id: entry.id,
+    clientId: entry.id,
+    businessId,
+    receiptNo: entry.postedRecord?.receiptNo ?? null,
+    provisionalNo: entry.request.provisionalNo ?? null,
+    note: entry.request.note || null,
+    debtBefore: buyer.debtBalance,
+    debtAfter: buyer.debtBalance,
+    depositAfter: buyer.depositBalance,
+    createdBy: entry.createdBy,
+    createdAt: entry.createdAt,
+    deviceId: entry.request.deviceId,
+    voided: false,
+    voidReason: null,
+    version: 0,
+  };
+  switch (entry.type) {
+    case 'sale':
+      return buildSale(entry, common);
+    case 'repayment':
+      return buildRepayment(entry, common, buyer);
+    case 'deposit':
+      return buildDeposit(entry, common);
+  }
+}
+
+function buildSale(
+  {request}: QueueEntryOf<'sale'>,
+  common: CommonFields,
+): DisplaySale {
+  const {total, paidNow, depositUsed} = request;
+  const outstanding = total - paidNow - depositUsed;
+  return {
+    ...common,
+    type: 'sale',
+    buyerId: request.buyerId ?? null,
+    truckloadId: request.truckloadId ?? null,
+    lines: request.lines.map(line => ({
+      ...line,
+      amount: calculateLineAmount(line),
+    })),
+    total,
+    paidNow,
+    paymentMethod: request.paymentMethod ?? null,
+    depositUsed,
+    outstanding,
+    writeOff: 0,
+    creditedAmount: 0,
+    status: getSaleStatus({total, outstanding}),
+    isOpening: false,
+    debtAfter: common.debtAfter + outstanding,
+    depositAfter: common.depositAfter - depositUsed,
+  };
+}
+
+function buildRepayment(
+  {request}: QueueEntryOf<'repayment'>,
+  common: CommonFields,
+  buyer: Balances,
+): DisplayRepayment {
+  const {buyerId, received, method} = request;
+  const {allocations, writeOff, excessAmount} = allocateRepayment(
+    buyer.openSales,
+    received,
+    request.maxWriteOff ?? 0,
+  );
+  const depositUsed = method === 'deposit' ? received : 0;
+  return {
+    ...common,
+    type: 'repayment',
+    buyerId,
+    received,
+    method,
+    writeOff,
+    excessAmount,
+    allocations: allocations.map(({sale, ...amounts}) => ({
+      saleId: sale.id,
+      saleReceiptNo: sale.receiptNo,
+      saleProvisionalNo: sale.provisionalNo,
+      saleCreatedAt: sale.createdAt,
+      ...amounts,
+    })),
+    debtAfter: common.debtAfter - (received - excessAmount) - writeOff,
+    depositAfter: common.depositAfter - depositUsed + excessAmount,
+  };
+}
+
+function buildDeposit(
+  {request}: QueueEntryOf<'deposit'>,
+  common: CommonFields,
+): DisplayDeposit {
+  return {
+    ...common,
+    type: 'deposit',
+    buyerId: request.buyerId,
+    amount: request.amount,
+    method: request.method,
+    isOpening: false,
+    depositAfter: common.depositAfter + request.amount,
+  };
+}

@@ -1,0 +1,24 @@
+import type {Weighing} from '../api/generated';
+import {formatScaledDecimal, parseScaledDecimal, sumBy} from './decimal';
+
+/** Parses quantity text to thousandths. Empty or invalid text is 0. */
+export function parseQuantity(text: string): number {
+  return parseScaledDecimal(text, 3) ?? 0;
+}
+
+export function formatQuantity(thousandths: number): string {
+  return formatScaledDecimal(thousandths, 3);
+}
+
+/** Weights in thousandths. `net` is negative if the tare exceeds the gross weight. */
+export interface Weights {
+  gross: number;
+  tare: number;
+  net: number;
+}
+
+export function calculateWeights(weighing: Weighing): Weights {
+  const gross = sumBy(weighing.grossWeights, parseQuantity);
+  const tare = weighing.packageCount * parseQuantity(weighing.tarePerPackage);
+  return {gross, tare, net: gross - tare};
+}
