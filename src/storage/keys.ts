@@ -1,0 +1,23 @@
+export interface StorageScope {
+  userId: string;
+  businessId: string;
+}
+
+function formatScope({businessId, userId}: StorageScope): string {
+  return `${businessId}:${userId}`;
+}
+
+/** Every storage key. A prefix is followed by the id of a row or an entry. */
+export const storageKeys = {
+  schemaVersion: 'schemaVersion',
+  session: 'session',
+  language: 'language',
+  provisionalCount: 'provisionalCount',
+  ledgerPrefix: (scope: StorageScope) =>
+    `ledger:${scope.userId}:${scope.businessId}:`,
+  userLedgersPrefix: (userId: string) => `ledger:${userId}:`,
+  queuePrefix: (scope: StorageScope) => `queue:${formatScope(scope)}:`,
+  businessQueuesPrefix: (businessId: string) => `queue:${businessId}:`,
+  allQueuesPrefix: 'queue:',
+  buyerIdMappings: (businessId: string) => `buyerIdMappings:${businessId}`,
+};
