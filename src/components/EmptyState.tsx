@@ -1,0 +1,78 @@
+import type {JSX} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colors, tones, type Tone} from '../constants/colors';
+import {radii, spacing} from '../constants/spacing';
+import {Button, type ButtonProps} from './Button';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  /** The first action is the primary one. */
+  actions?: ButtonProps[];
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = 'brand',
+  actions = [],
+}: EmptyStateProps): JSX.Element {
+  return (
+    <View style={styles.container}>
+      <View
+        style={[
+          styles.iconCircle,
+          {backgroundColor: colors[tones[tone].fill]},
+        ]}>
+        <Icon name={icon} size={36} color={tones[tone].text} />
+      </View>
+      <Text variant="rowTitle" align="center">
+        {title}
+      </Text>
+      {message !== undefined && (
+        <Text color="textMuted" align="center" style={styles.message}>
+          {message}
+        </Text>
+      )}
+      <View style={styles.actions}>
+        {actions.map((action, index) => (
+          <Button
+            key={action.label}
+            variant={index === 0 ? 'primary' : 'secondary'}
+            {...action}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xl,
+  },
+  iconCircle: {
+    width: 72,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.sm,
+    borderRadius: radii.full,
+  },
+  message: {maxWidth: 360},
+  actions: {
+    minWidth: 160,
+    maxWidth: '100%',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
+});

@@ -1,0 +1,46 @@
+import type {JSX} from 'react';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import {colors, type ColorName} from '../constants/colors';
+import {
+  FONT_FAMILY,
+  MAX_FONT_SCALE,
+  typography,
+  type TextVariant,
+} from '../constants/typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps): JSX.Element {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        styles.text,
+        variantStyles[variant],
+        {color: colors[color], textAlign: align},
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const variantStyles = StyleSheet.create(typography);
+
+const styles = StyleSheet.create({
+  text: {fontFamily: FONT_FAMILY, fontVariant: ['tabular-nums']},
+});

@@ -1,0 +1,51 @@
+import {useStore} from 'zustand';
+import type {Member} from '../api/generated';
+import type {LedgerState} from '../store/ledgerStore';
+import type {BuyerAccount, LedgerView} from '../types/ledger';
+import {useBusinessServices} from './useServices';
+
+/** `select` must return a primitive or an existing object, or be wrapped in `useShallow`. */
+export function useLedgerState<Selected>(
+  select: (state: LedgerState) => Selected,
+): Selected {
+  return useStore(useBusinessServices().ledgerStore, select);
+}
+
+/** Selects from the offline ledger, unsynced entries included. */
+export function useLedger<Selected>(
+  select: (view: LedgerView) => Selected,
+): Selected {
+  return useLedgerState(({view}) => {
+    if (!view) {
+      throw new Error('useLedger was called before the first snapshot');
+    }
+    return select(view);
+  });
+}
+
+/** Follows the id of a merged duplicate to the existing buyer. */
+export function useBuyer(
+  buyerId: string | null | undefined,
+): BuyerAccount | undefined {
+  return useLedgerState(({view, buyerIdMappings}) =>
+    buyerId ? view?.buyers.get(buyerIdMappings[buyerId] ?? buyerId) : undefined,
+  );
+}
+
+export function useMember(
+  userId: string | null | undefined,
+): Member | undefined {
+  return useLedger(({members}) =>
+    userId
+      ? [...members.values()].find(member => member.userId === userId)
+      : undefined,
+  );
+}
+
+export function useCurrentMember(): Member | undefined {
+  return useMember(useBusinessServices().scope.userId);
+}
+
+export function useIsOwner(): boolean {
+  return useCurrentMember()?.role === 'owner';
+}

@@ -1,0 +1,92 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useInfiniteQuery} from '@tanstack/react-query';
+import {useMemo} from 'react';
+import type {ReportPage, ReportTab} from '../api/generated';
+import {
+  addLocalRecords,
+  type Report,
+  type ReportFilters,
+} from '../ledger/localReport';
+import type {DisplayRecord} from '../types/ledger';
+import {useLedger, useLedgerState} from './useLedger';
+import {useBusinessServices} from './useServices';
+
+const PAGE_ROW_COUNT = 60;
+
+export interface ReportQuery extends Report {
+  isLoading: boolean;
+  error: unknown;
+  hasNextPage: boolean;
+  loadNextPage(): void;
+  reload(): void;
+}
+
+/** A paged report with this device's unsynced records. `filters` must be memoized. */
+export function useReport(tab: ReportTab, filters: ReportFilters): ReportQuery {
+  const {api} = useBusinessServices();
+  const dayStartHour = useLedger(({business}) => business.dayStartHour);
+  const pendingRecords = useLedger(view => view.pendingRecords);
+  const recentRecords = useLedgerState(state => state.recentRecords);
+  const query = useInfiniteQuery({
+    queryKey: ['report', tab, filters],
+    async queryFn({pageParam: cursor, signal}) {
+      const {data} = await api.getReport({
+        path: {tab},
+        query: {...filters, cursor, limit: PAGE_ROW_COUNT},
+        signal,
+      });
+      return data;
+    },
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.nextCursor,
+    subscribed: useIsFocused(),
+  });
+
+  const pages = query.data?.pages;
+  const report = useMemo(() => {
+    const firstPage = pages?.[0];
+    const rows = pages?.flatMap(page => page.rows) ?? [];
+    const localRecords = firstPage
+      ? filterUnreportedRecords(
+          [...recentRecords, ...pendingRecords],
+          firstPage,
+          rows,
+        )
+      : pendingRecords;
+    return addLocalRecords(
+      {rows, totals: firstPage?.totals ?? null},
+      localRecords,
+      {tab, filters, dayStartHour},
+    );
+  }, [pages, recentRecords, pendingRecords, tab, filters, dayStartHour]);
+
+  return {
+    ...report,
+    isLoading: query.isPending,
+    error: query.error,
+    hasNextPage: query.hasNextPage,
+    loadNextPage() {
+      if (query.hasNextPage && !query.isFetchingNextPage) {
+        // A refetch that is under way ignores this call, so wait for it and ask again.
+        const refetch = query.isFetching
+          ? query.refetch({cancelRefetch: false})
+          : Promise.resolve();
+        refetch.then(() => query.fetchNextPage({cancelRefetch: false}));
+      }
+    },
+    reload: () => query.refetch(),
+  };
+}
+
+function filterUnreportedRecords(
+  records: DisplayRecord[],
+  firstPage: ReportPage,
+  rows: DisplayRecord[],
+): DisplayRecord[] {
+  const reportedIds = new Set(rows.map(row => row.id));
+  return records.filter(
+    record =>
+      !reportedIds.has(record.id) &&
+      (record.receiptNo === null || record.version > firstPage.version),
+  );
+}

@@ -1,0 +1,19 @@
+import {useStore} from 'zustand';
+import {isUnsynced} from '../ledger/pendingEntries';
+import type {SyncStatus} from '../store/syncStatusStore';
+import {useLedgerState} from './useLedger';
+import {useBusinessServices} from './useServices';
+
+export function useSyncStatus<Selected>(
+  select: (status: SyncStatus) => Selected,
+): Selected {
+  return useStore(useBusinessServices().statusStore, select);
+}
+
+export function useIsOnline(): boolean {
+  return useSyncStatus(status => status.isOnline);
+}
+
+export function useUnsyncedCount(): number {
+  return useLedgerState(({entries}) => entries.filter(isUnsynced).length);
+}
