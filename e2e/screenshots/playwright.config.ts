@@ -1,0 +1,20 @@
+import {createConfig} from '../support/createConfig';
+
+const VIEWPORTS = [
+  {width: 1280, height: 800},
+  {width: 960, height: 600},
+  {width: 800, height: 1280},
+  {width: 390, height: 844},
+  {width: 360, height: 720},
+];
+
+export default createConfig({
+  hasDemoData: true,
+  timeout: 240_000,
+  projects: VIEWPORTS.flatMap(viewport =>
+    ['zh-CN', 'en-US'].map(locale => ({
+      name: `${viewport.width}x${viewport.height}-${locale.slice(0, 2)}`,
+      use: {viewport, locale},
+    })),
+  ),
+});

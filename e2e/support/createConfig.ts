@@ -1,0 +1,70 @@
+import {defineConfig} from '@playwright/test';
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+import {ROOT_DIRECTORY} from '../../scripts/serverEnvironment';
+
+const API_PORT = process.env.E2E_API_PORT ?? '8100';
+const PREVIEW_PORT = process.env.E2E_PREVIEW_PORT ?? '8101';
+
+export const API_URL = `http://127.0.0.1:${API_PORT}`;
+const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+
+function findChromium() {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const chromiumPath =
+    process.env.CHROMIUM_PATH ??
+    directories
+      .map(directory => path.join(directory, 'chromium'))
+      .find(existsSync);
+  if (!chromiumPath) {
+    throw new Error('chromium is not on PATH; install it or set CHROMIUM_PATH');
+  }
+  return chromiumPath;
+}
+
+/** Runs a production build of the preview against the real server on a new database. */
+export function createConfig({hasDemoData, ...overrides}) {
+  const serverOptions = [
+    `--port ${API_PORT}`,
+    `--database-name stallbook_e2e_${API_PORT} --reset`,
+    hasDemoData ? '' : '--no-demo-data',
+  ];
+  return defineConfig(
+    {
+      forbidOnly: Boolean(process.env.CI),
+      fullyParallel: true,
+      workers: 2,
+      timeout: 90_000,
+      expect: {timeout: 15_000},
+      reporter: 'list',
+      outputDir: path.join(ROOT_DIRECTORY, 'test-results'),
+      use: {
+        baseURL: PREVIEW_URL,
+        actionTimeout: 15_000,
+        locale: 'en-US',
+        // Far from UTC+08:00, so that any use of the device's zone fails a test.
+        timezoneId: 'America/Los_Angeles',
+        viewport: {width: 1280, height: 800},
+        screenshot: 'only-on-failure',
+        launchOptions: {executablePath: findChromium()},
+      },
+      webServer: [
+        {
+          command: `npx tsx scripts/python.ts -m dev ${serverOptions.join(' ')}`,
+          url: `${API_URL}/health`,
+        },
+        {
+          command: `npx vite build dev/preview && npx vite preview dev/preview --port ${PREVIEW_PORT} --strictPort --logLevel silent`,
+          url: PREVIEW_URL,
+          env: {API_PORT},
+        },
+      ].map(server => ({
+        ...server,
+        cwd: ROOT_DIRECTORY,
+        timeout: 180_000,
+        reuseExistingServer: !process.env.CI,
+      })),
+    },
+    overrides,
+  );
+}

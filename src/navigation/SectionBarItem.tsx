@@ -1,0 +1,100 @@
+import type {JSX} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon, type IconName} from '../components/Icon';
+import {Text} from '../components/Text';
+import {Touchable} from '../components/Touchable';
+import {colors} from '../constants/colors';
+import {radii} from '../constants/spacing';
+import {useLayout} from '../hooks/useLayout';
+import type {SectionTabsParamList} from './types';
+
+const SECTION_ICONS: Record<keyof SectionTabsParamList, IconName> = {
+  checkout: 'cash-register',
+  buyers: 'account-multiple-outline',
+  truckloads: 'truck-outline',
+  reports: 'chart-box-outline',
+  settings: 'cog-outline',
+};
+
+const RAIL_COLORS = {selected: 'accent', unselected: 'onBrandMuted'} as const;
+const BOTTOM_BAR_COLORS = {selected: 'brand', unselected: 'textMuted'} as const;
+
+interface SectionBarItemProps {
+  section: keyof SectionTabsParamList;
+  isSelected: boolean;
+  badgeCount: number;
+  onPress(): void;
+}
+
+export function SectionBarItem({
+  section,
+  isSelected,
+  badgeCount,
+  onPress,
+}: SectionBarItemProps): JSX.Element {
+  const {t} = useTranslation();
+  const {isLandscape} = useLayout();
+  const palette = isLandscape ? RAIL_COLORS : BOTTOM_BAR_COLORS;
+  const color = isSelected ? palette.selected : palette.unselected;
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[
+        styles.item,
+        isLandscape
+          ? [styles.railItem, isSelected && styles.selectedRailItem]
+          : styles.bottomItem,
+      ]}>
+      <View
+        style={[
+          styles.iconArea,
+          isSelected && !isLandscape && styles.selectedIconArea,
+        ]}>
+        <Icon name={SECTION_ICONS[section]} size={26} color={color} />
+      </View>
+      <Text
+        variant={isSelected ? 'captionBold' : 'caption'}
+        color={color}
+        maxFontSizeMultiplier={1}
+        style={styles.label}>
+        {t(`common.sections.${section}`)}
+      </Text>
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <Text variant="captionBold" color="onBrand" align="center">
+            {badgeCount}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {alignItems: 'center', justifyContent: 'center'},
+  railItem: {height: 64, borderRadius: radii.card},
+  selectedRailItem: {backgroundColor: colors.brandRaised},
+  bottomItem: {flex: 1, height: 60},
+  iconArea: {
+    width: 56,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+  selectedIconArea: {backgroundColor: colors.brandTint},
+  // "Truckloads" must fit a fifth of a 360-point screen.
+  label: {fontSize: 13},
+  badge: {
+    position: 'absolute',
+    top: 2,
+    left: '56%',
+    minWidth: 20,
+    paddingHorizontal: 5,
+    borderRadius: radii.full,
+    backgroundColor: colors.danger,
+  },
+});

@@ -1,0 +1,90 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState, type JSX} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colors} from '../../constants/colors';
+import {RecordRow, RecordTableHeader, type RecordColumns} from './RecordRow';
+import type {RecordListItem} from './recordRowData';
+
+const MIN_TABLE_WIDTH = 700;
+const MIN_CLERK_COLUMN_WIDTH = 1000;
+
+export interface RecordSelection {
+  checkedIds: ReadonlySet<string>;
+  /** Must keep its identity, or every row renders again. */
+  onToggle(item: RecordListItem): void;
+}
+
+export interface RecordListProps {
+  items: readonly RecordListItem[];
+  hasBuyer: boolean;
+  hasOutstanding: boolean;
+  selection?: RecordSelection;
+  /** Shown instead of an empty list. */
+  emptyState: JSX.Element;
+  footer?: JSX.Element | null;
+  onEndReached?(): void;
+}
+
+/** A virtualized list of records, which is a table wherever its pane is wide enough. */
+export function RecordList({
+  items,
+  hasBuyer,
+  hasOutstanding,
+  selection,
+  emptyState,
+  footer,
+  onEndReached,
+}: RecordListProps): JSX.Element {
+  const [width, setWidth] = useState(0);
+  const [isAtTop, setIsAtTop] = useState(true);
+  const columns: RecordColumns = {
+    isTable: width >= MIN_TABLE_WIDTH,
+    hasBuyer,
+    hasClerk: hasBuyer && width >= MIN_CLERK_COLUMN_WIDTH,
+    hasOutstanding,
+  };
+  return (
+    <View
+      style={styles.container}
+      // A hidden screen reports a width of 0.
+      onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}>
+      {items.length === 0 ? (
+        emptyState
+      ) : (
+        <>
+          {columns.isTable && (
+            <RecordTableHeader
+              {...columns}
+              hasCheckbox={selection !== undefined}
+            />
+          )}
+          <FlashList
+            data={items}
+            keyExtractor={item => item.id}
+            // At the top a new record comes into view; further down the visible rows stay put.
+            maintainVisibleContentPosition={{disabled: isAtTop}}
+            onScroll={({nativeEvent}) =>
+              setIsAtTop(nativeEvent.contentOffset.y <= 0)
+            }
+            onEndReached={onEndReached}
+            onEndReachedThreshold={2}
+            keyboardShouldPersistTaps="handled"
+            ListFooterComponent={footer}
+            renderItem={({item}) => (
+              <RecordRow
+                {...columns}
+                item={item}
+                isChecked={selection?.checkedIds.has(item.id)}
+                onToggle={selection?.onToggle}
+              />
+            )}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flex: 1, backgroundColor: colors.surface},
+});

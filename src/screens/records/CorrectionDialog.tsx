@@ -1,0 +1,87 @@
+import type {JSX} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Dialog} from '../../components/Dialog';
+import {TextField} from '../../components/TextField';
+import {showToast} from '../../components/Toast';
+import {MAX_NOTE_LENGTH} from '../../constants/limits';
+import {useOnlineWrite} from '../../hooks/useOnlineWrite';
+import {useAppServices} from '../../hooks/useServices';
+import {useTextField} from '../../hooks/useTextField';
+import {postCorrection} from '../../services/postCorrection';
+import type {Correction} from '../../types/corrections';
+import type {RecordInput} from '../../types/queue';
+import {formatReceiptNo} from '../../utils/recordText';
+
+interface CorrectionDialogProps {
+  correction: Correction;
+  /** The form's result, with every optional field set, so that none of the original's survives. */
+  input: RecordInput;
+  onSaved(recordId: string): void;
+  onClose(): void;
+}
+
+/** The last step of an edit or of accepting a review item. */
+export function CorrectionDialog({
+  correction,
+  input,
+  onSaved,
+  onClose,
+}: CorrectionDialogProps): JSX.Element {
+  const {t} = useTranslation();
+  const {deviceId} = useAppServices();
+  const isEdit = correction.kind === 'edit';
+  const reason = useTextField('', {
+    maxLength: MAX_NOTE_LENGTH,
+    isRequired: isEdit,
+  });
+  const write = useOnlineWrite({
+    movesMoney: true,
+    send: api =>
+      postCorrection(api, correction, input, {deviceId, reason: reason.value}),
+    onSuccess({id}) {
+      showToast(
+        t(isEdit ? 'records.correction.edited' : 'records.correction.accepted'),
+      );
+      onSaved(id);
+    },
+  });
+  const confirmLabel = t(
+    isEdit
+      ? 'records.correction.confirmEdit'
+      : 'records.correction.confirmReview',
+  );
+  return (
+    <Dialog
+      title={
+        isEdit
+          ? t('records.correction.editTitle', {
+              receiptNo: formatReceiptNo(correction.record),
+            })
+          : t('records.correction.reviewTitle')
+      }
+      message={t(
+        isEdit
+          ? 'records.correction.editMessage'
+          : 'records.correction.reviewMessage',
+      )}
+      error={write.errorMessage}
+      isLocked={write.isPending}
+      onClose={onClose}
+      actions={[
+        {
+          label: write.isOutcomeUnknown ? t('common.retry') : confirmLabel,
+          variant: 'commit',
+          isLoading: write.isPending,
+          onPress: () => reason.validate() && write.submit(),
+        },
+      ]}>
+      {isEdit && (
+        <TextField
+          label={t('terms.reason')}
+          editable={!write.isLocked}
+          {...reason.inputProps}
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,123 @@
+import {useMutation} from '@tanstack/react-query';
+import {useState, type JSX} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {getRetryAfterSeconds, hasErrorCode} from '../../api/errors';
+import {Button} from '../../components/Button';
+import {Text} from '../../components/Text';
+import {TextField} from '../../components/TextField';
+import {spacing} from '../../constants/spacing';
+import {typography} from '../../constants/typography';
+import {useAppServices} from '../../hooks/useServices';
+import {formatPhone} from '../../utils/text';
+import {SignInNotice} from './SignInNotice';
+import {formatCountdown, useCountdown} from './useCountdown';
+
+const CODE_PATTERN = /^\d{6}$/;
+const RESEND_INTERVAL_SECONDS = 60;
+
+interface CodeFormProps {
+  contact: string;
+  onChangeContact(): void;
+}
+
+export function CodeForm({
+  contact,
+  onChangeContact,
+}: CodeFormProps): JSX.Element {
+  const {t} = useTranslation();
+  const {auth} = useAppServices();
+  const [code, setCode] = useState('');
+  const [isIncomplete, setIsIncomplete] = useState(false);
+  const cooldown = useCountdown();
+  const resendDelay = useCountdown(RESEND_INTERVAL_SECONDS);
+  const verification = useMutation({
+    mutationFn: () => auth.signIn(contact, code.trim()),
+    onError: error => cooldown.start(getRetryAfterSeconds(error)),
+  });
+  const resend = useMutation({
+    mutationFn: () => auth.requestCode(contact),
+    onSuccess: () => resendDelay.start(RESEND_INTERVAL_SECONDS),
+    onError: error => resendDelay.start(getRetryAfterSeconds(error)),
+  });
+  const isRefused = hasErrorCode(verification.error, 'invalid_code');
+  const refusalMessage = isRefused ? t('errors.api.invalid_code') : undefined;
+  const resendSeconds = resendDelay.remainingSeconds;
+
+  function handleChange(text: string): void {
+    setCode(text);
+    setIsIncomplete(false);
+    verification.reset();
+  }
+
+  function submitCode(): void {
+    if (CODE_PATTERN.test(code.trim())) {
+      verification.mutate();
+    } else {
+      setIsIncomplete(true);
+    }
+  }
+
+  return (
+    <>
+      <Text role="heading" variant="subtotal">
+        {t('signIn.codeTitle')}
+      </Text>
+      <TextField
+        label={t('signIn.code')}
+        hint={t('signIn.codeHint', {contact: formatPhone(contact)})}
+        error={isIncomplete ? t('signIn.incompleteCode') : refusalMessage}
+        icon="shield-key-outline"
+        value={code}
+        onChangeText={handleChange}
+        onSubmitEditing={submitCode}
+        autoComplete="one-time-code"
+        autoFocus
+        inputMode="numeric"
+        style={styles.code}
+      />
+      <SignInNotice
+        error={isRefused ? null : verification.error}
+        cooldownSeconds={cooldown.remainingSeconds}
+        onRetry={submitCode}
+      />
+      <SignInNotice
+        error={resend.error}
+        cooldownSeconds={0}
+        onRetry={() => resend.mutate()}
+      />
+      <Button
+        label={t('signIn.title')}
+        variant="primary"
+        isLarge
+        isLoading={verification.isPending}
+        disabled={cooldown.remainingSeconds > 0}
+        onPress={submitCode}
+      />
+      <View style={styles.links}>
+        <Button
+          label={t('common.back')}
+          icon="arrow-left"
+          onPress={onChangeContact}
+        />
+        <Button
+          label={
+            resendSeconds > 0
+              ? t('signIn.resendIn', {time: formatCountdown(resendSeconds)})
+              : t('signIn.resend')
+          }
+          isLoading={resend.isPending}
+          disabled={resendSeconds > 0}
+          onPress={() => resend.mutate()}
+          style={styles.resend}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: {fontSize: typography.subtotal.fontSize, letterSpacing: 8},
+  links: {flexDirection: 'row', gap: spacing.sm},
+  resend: {flex: 1},
+});
