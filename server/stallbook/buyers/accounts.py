@@ -71,7 +71,7 @@ class BuyerAccount:
             deposit_balance=self.deposit_balance,
             last_sale_at=self.last_sale_at,
             last_prices=PRICE_LIST.dump_python(
-                self.last_prices[:MAX_LAST_PRICE_COUNT], mode="json"
+                self.last_prices[:MAX_LAST_PRICE_COUNT], mode="json", by_alias=True
             ),
         )
         if self.row.deleted:

@@ -39,8 +39,8 @@ def extract_prices(sales: Iterable[TableRow]) -> list[ProductPrice]:
         ProductPrice(
             product=line["product"],
             unit=line["unit"],
-            unit_price=line["unit_price"],
-            tare_per_package=line["weighing"]["tare_per_package"] if line.get("weighing") else None,
+            unit_price=line["unitPrice"],
+            tare_per_package=line["weighing"]["tarePerPackage"] if line["weighing"] else None,
             sale_id=sale.id,
             sold_at=sale.created_at,
         )

@@ -20,7 +20,7 @@ buyers = Table(
     build_fen_column("deposit_balance"),
     build_fen_column("debt_balance"),
     Column("last_sale_at", DateTime(timezone=True)),
-    # ProductPrice objects, newest first, one per product.
+    # ProductPrice objects exactly as the API returns them, newest first, one per product.
     Column("last_prices", JSONB, nullable=False, server_default="[]"),
     Column("created_at", DateTime(timezone=True), nullable=False),
     build_flag_column("deleted"),

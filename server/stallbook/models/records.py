@@ -41,6 +41,7 @@ records = Table(
     # Marks an opening debt (a sale) or an opening deposit.
     build_flag_column("is_opening"),
     Column("truckload_id", Uuid),
+    # SaleLine objects exactly as the API returns them.
     Column("lines", JSONB, nullable=False, server_default="[]"),
     build_fen_column("paid_now"),
     build_fen_column("deposit_used"),

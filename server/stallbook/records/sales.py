@@ -37,7 +37,7 @@ async def post_sale(posting: Posting, request: SaleCreate) -> TableRow:
         request.buyer_id,
         amounts,
         truckload_id=request.truckload_id,
-        lines=[line.model_dump(mode="json", exclude_none=True) for line in lines],
+        lines=[line.model_dump(mode="json", by_alias=True) for line in lines],
         outstanding=request.total - request.paid_now - request.deposit_used,
     )
     if request.buyer_id and not posting.is_opening:

@@ -1,3 +1,5 @@
+from stallbook.sync import encoding
+from stallbook.sync.schemas import ChangeSet
 from tests.api_client import build_sale_body, build_sale_line
 from tests.reviews.upload_helpers import upload_entry
 
@@ -71,3 +73,14 @@ def test_snapshot_has_no_rows_of_another_business(api, other_business_api, buyer
     assert [member["userId"] for member in snapshot["members"]] == [other_business_api.user_id]
     for field in ("buyers", "records", "truckloads", "reviewItems", "productPrices"):
         assert snapshot[field] == []
+
+
+def test_snapshot_of_several_batches_matches_schema(api, monkeypatch):
+    monkeypatch.setattr(encoding, "BATCH_ROW_COUNT", 2)
+    for index in range(5):
+        api.create_sale(api.create_buyer(f"客户{index}"), lines=[build_sale_line()])
+
+    snapshot = api.get_snapshot()
+
+    assert (len(snapshot["buyers"]), len(snapshot["records"])) == (5, 5)
+    assert ChangeSet.model_validate(snapshot).model_dump(mode="json", by_alias=True) == snapshot

@@ -1,0 +1,118 @@
+"""Encodes a `ChangeSet` as JSON text.
+
+Buyers and records can number tens of thousands, and one model for all of them blocks the event
+loop for seconds. They are encoded in batches instead, and their JSONB columns, which are stored in
+the API's format, are copied as text.
+"""
+
+from collections.abc import AsyncIterator, Mapping, Sequence
+from datetime import UTC, datetime
+from typing import Any, TypeAlias
+
+from sqlalchemy import ColumnElement, Executable, Select, Table, Text, cast, func, select
+
+from stallbook.businesses.schemas import Member
+from stallbook.buyers.schemas import Buyer, ProductPrice
+from stallbook.models import buyers, members, records, review_items, truckloads
+from stallbook.records.queries import build_records
+from stallbook.records.schemas import LedgerRecord, Sale
+from stallbook.reviews.schemas import ReviewItem
+from stallbook.rows import TableRow
+from stallbook.sync.schemas import ChangeSet
+from stallbook.transactions import BusinessRead
+from stallbook.truckloads.queries import build_truckloads
+
+BATCH_ROW_COUNT = 250
+
+RowConditions: TypeAlias = Mapping[Table, ColumnElement[bool]]
+
+
+def _select_with_json_text(table: Table, column_name: str) -> Select[*tuple[Any, ...]]:
+    """Select the JSONB array `column_name` as `json_text`, and an empty array in its place."""
+    return select(
+        *(column for column in table.c if column.name != column_name),
+        cast(table.c[column_name], Text).label("json_text"),
+        func.jsonb_build_array().label(column_name),
+    )
+
+
+SELECT_BUYERS = _select_with_json_text(buyers, "last_prices")
+SELECT_RECORDS = _select_with_json_text(records, "lines").order_by(
+    records.c.created_at, records.c.receipt_no
+)
+
+
+def encode_empty_change_set(read: BusinessRead) -> str:
+    return _build_empty_change_set(read).model_dump_json(by_alias=True)
+
+
+async def encode_change_set(
+    read: BusinessRead, conditions: RowConditions, product_prices: list[ProductPrice]
+) -> str:
+    """Encode the business's rows that match their table's entry in `conditions`."""
+
+    def match_rows(table: Table) -> ColumnElement[bool]:
+        return (table.c.business_id == read.business_id) & conditions[table]
+
+    encoded_buyers = [
+        _encode_buyer(row)
+        async for rows in _stream_batches(read, SELECT_BUYERS.where(match_rows(buyers)))
+        for row in rows
+    ]
+    encoded_records = [
+        _encode_record(record, row.json_text)
+        async for rows in _stream_batches(read, SELECT_RECORDS.where(match_rows(records)))
+        for row, record in zip(rows, await build_records(read, rows), strict=True)
+    ]
+    member_rows, truckload_rows, review_item_rows = [
+        (await read.connection.execute(select(table).where(match_rows(table)))).all()
+        for table in (members, truckloads, review_items)
+    ]
+
+    change_set = _build_empty_change_set(read)
+    change_set.members = [Member.model_validate(row) for row in member_rows]
+    change_set.truckloads = await build_truckloads(read, truckload_rows)
+    change_set.review_items = [ReviewItem.model_validate(row) for row in review_item_rows]
+    change_set.product_prices = product_prices
+    object_json = change_set.model_dump_json(by_alias=True, exclude={"buyers", "records"})
+    object_json = _append_field(object_json, "buyers", f"[{','.join(encoded_buyers)}]")
+    return _append_field(object_json, "records", f"[{','.join(encoded_records)}]")
+
+
+def _build_empty_change_set(read: BusinessRead) -> ChangeSet:
+    return ChangeSet(
+        cursor=read.business.version,
+        server_time=datetime.now(UTC),
+        business=read.business,
+        members=[],
+        buyers=[],
+        records=[],
+        truckloads=[],
+        review_items=[],
+        product_prices=[],
+    )
+
+
+def _encode_buyer(row: TableRow) -> str:
+    buyer = Buyer.model_validate(row._asdict())
+    object_json = buyer.model_dump_json(by_alias=True, exclude={"last_prices"})
+    return _append_field(object_json, "lastPrices", row.json_text)
+
+
+def _encode_record(record: LedgerRecord, lines_json: str) -> str:
+    object_json = record.model_dump_json(by_alias=True, exclude={"lines"})
+    if isinstance(record, Sale):
+        return _append_field(object_json, "lines", lines_json)
+    return object_json
+
+
+def _append_field(object_json: str, name: str, value_json: str) -> str:
+    return object_json.removesuffix("}") + f',"{name}":{value_json}}}'
+
+
+async def _stream_batches(
+    read: BusinessRead, statement: Executable
+) -> AsyncIterator[Sequence[TableRow]]:
+    async with read.connection.stream(statement) as result:
+        async for rows in result.yield_per(BATCH_ROW_COUNT).partitions():
+            yield rows
