@@ -1,6 +1,6 @@
 """Each test run has its own database, and each test its own business in it."""
 
-from contextlib import ExitStack, contextmanager
+from contextlib import ExitStack
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
@@ -8,13 +8,6 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import create_engine, insert
 
-from dev.databases import (
-    DatabaseSetupError,
-    drop_database,
-    get_database_url,
-    prepare_database,
-    replace_database_name,
-)
 from dev.gateways import FakeCodeSender, FakePushGateway
 from stallbook.app import create_app
 from stallbook.auth.access_tokens import encode_access_token
@@ -24,18 +17,7 @@ from stallbook.gateways import Gateways
 from stallbook.models import businesses, members, users
 from tests.api_client import ApiClient
 from tests.database_proxy import DatabaseProxy
-from tests.servers import serve_in_thread
-
-
-@contextmanager
-def create_temporary_database():
-    try:
-        url = replace_database_name(get_database_url(), f"stallbook_test_{uuid4().hex[:8]}")
-        prepare_database(url)
-    except DatabaseSetupError as error:
-        pytest.exit(str(error), returncode=1)
-    yield url
-    drop_database(url)
+from tests.servers import create_temporary_database, serve_in_thread
 
 
 @pytest.fixture(scope="session")

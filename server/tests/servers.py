@@ -1,4 +1,4 @@
-"""Runs real server processes and mock servers on loopback ports."""
+"""Temporary databases, server processes and mock servers on loopback ports."""
 
 import os
 import socket
@@ -7,13 +7,33 @@ import sys
 import threading
 import time
 from contextlib import contextmanager
+from uuid import uuid4
 
 import httpx2
+import pytest
 
-from dev.databases import SERVER_DIRECTORY
+from dev.databases import (
+    SERVER_DIRECTORY,
+    DatabaseSetupError,
+    drop_database,
+    get_database_url,
+    prepare_database,
+    replace_database_name,
+)
 from stallbook.config import Settings
 
 TIMEOUT_SECONDS = 60
+
+
+@contextmanager
+def create_temporary_database():
+    try:
+        url = replace_database_name(get_database_url(), f"stallbook_test_{uuid4().hex[:8]}")
+        prepare_database(url)
+    except DatabaseSetupError as error:
+        pytest.exit(str(error), returncode=1)
+    yield url
+    drop_database(url)
 
 
 def wait_until(condition):

@@ -16,6 +16,7 @@ from stallbook.records.requests import (
     CreditNoteCreate,
     DepositRefundCreate,
     RecordVoid,
+    RepaymentCreate,
     ReplacedRecord,
     SaleCreate,
 )
@@ -74,7 +75,18 @@ async def create_credited_sale(demo: DemoBusiness) -> None:
     )
 
 
+async def create_excess_repayment(demo: DemoBusiness) -> None:
+    sale = await create_credit_sale(demo, catalog.RESTAURANT, {catalog.BROCCOLI: "45"})
+    await demo.create_record(
+        RepaymentCreate,
+        buyer_id=sale.buyer_id,
+        received=(sale.debt_after // 10_000 + 1) * 10_000,
+        method=PaymentMethod.CASH,
+    )
+
+
 async def create_deposit_refund(demo: DemoBusiness) -> None:
+    await create_deposit(demo, catalog.HOTEL)
     await demo.create_record(
         DepositRefundCreate,
         by_owner=True,
@@ -125,5 +137,6 @@ ACTIONS_BY_DAYS_AGO: dict[int, list[Action]] = {
         partial(create_deposit, profile=catalog.CANTEEN),
         create_void_sale,
         create_credited_sale,
+        create_excess_repayment,
     ],
 }

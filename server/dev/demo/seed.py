@@ -1,5 +1,6 @@
 """Seeds each demo business once, by replaying its trading days through the real services."""
 
+import asyncio
 from datetime import date, datetime, time, timedelta
 from functools import partial
 from random import Random
@@ -10,7 +11,7 @@ from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from dev.demo import scenarios, trade, truckloads
-from dev.demo.business import create_buyers, create_demo_business
+from dev.demo.business import DemoBusiness, create_buyers, create_demo_business
 from dev.demo.catalog import BUYER_PROFILES, PaymentHabit
 from stallbook.database import create_database_engine
 from stallbook.ledger.trading_days import CHINA_TIME_ZONE
@@ -27,11 +28,14 @@ BUSINESS_IDS = {
 async def seed_demo_data(database_url: str) -> None:
     engine = create_database_engine(database_url)
     try:
-        for language, business_id in BUSINESS_IDS.items():
-            if not await _is_seeded(engine, business_id):
-                print(f"Seeding the demo business ({language})...", flush=True)
-                await _delete_business(engine, business_id)
-                await _seed_business(engine, business_id, language)
+        languages = [
+            language
+            for language, business_id in BUSINESS_IDS.items()
+            if not await _is_seeded(engine, business_id)
+        ]
+        if languages:
+            print("Seeding demo data. This happens once and takes about 25 s.", flush=True)
+            await _seed_businesses(engine, languages)
     finally:
         await engine.dispose()
 
@@ -60,31 +64,40 @@ async def _delete_business(engine: AsyncEngine, business_id: UUID) -> None:
         await connection.execute(delete(businesses).where(businesses.c.id == business_id))
 
 
-async def _seed_business(engine: AsyncEngine, business_id: UUID, language: Language) -> None:
+async def _seed_businesses(engine: AsyncEngine, languages: list[Language]) -> None:
+    random = Random(7)
     now = datetime.now(CHINA_TIME_ZONE)
     created_at = now - timedelta(days=DAY_COUNT)
     # The services read the clock for audit events and settlements, so the clock itself is moved.
     with time_machine.travel(created_at) as clock:
-        demo = await create_demo_business(engine, business_id, language)
-        await create_buyers(demo, created_at.date())
-        for supplier in truckloads.FIRST_DAY_SUPPLIERS:
-            await truckloads.receive_truckload(demo, supplier, created_at.date())
-
+        demos = [
+            await _set_up_business(engine, language, created_at.date()) for language in languages
+        ]
         for days_ago in reversed(range(DAY_COUNT)):
             day = now.date() - timedelta(days=days_ago)
-            actions = _plan_day(demo.random, day, days_ago)
-            times = choose_trading_times(demo.random, day, now, len(actions))
+            actions = _plan_day(random, day, days_ago)
+            times = choose_trading_times(random, day, now, len(actions))
             for action, action_time in zip(actions, times, strict=True):
                 clock.move_to(action_time)
-                await action(demo)
-        await scenarios.create_pending_review_item(demo)
+                await asyncio.gather(*(action(demo) for demo in demos))
+        for demo in demos:
+            await scenarios.create_pending_review_item(demo)
+
+
+async def _set_up_business(engine: AsyncEngine, language: Language, day: date) -> DemoBusiness:
+    await _delete_business(engine, BUSINESS_IDS[language])
+    demo = await create_demo_business(engine, BUSINESS_IDS[language], language)
+    await create_buyers(demo, day)
+    for supplier in truckloads.FIRST_DAY_SUPPLIERS:
+        await truckloads.receive_truckload(demo, supplier, day)
+    return demo
 
 
 def _plan_day(random: Random, day: date, days_ago: int) -> list[scenarios.Action]:
     visitors = [
         profile for profile in BUYER_PROFILES if random.random() < profile.daily_sale_probability
     ]
-    actions: list[scenarios.Action] = [trade.create_walk_in_sale] * random.randint(2, 4)
+    actions: list[scenarios.Action] = [trade.create_walk_in_sale] * random.randint(1, 3)
     for profile in visitors:
         actions.append(partial(trade.create_buyer_sale, profile=profile))
         if profile.habit is PaymentHabit.REPAYS_REGULARLY and random.random() < 0.3:

@@ -76,12 +76,20 @@ async def create_walk_in_sale(demo: DemoBusiness) -> None:
 
 
 async def create_deposit(demo: DemoBusiness, profile: BuyerProfile) -> None:
-    await demo.create_record(
+    """Add a deposit, and repay from it what the previous deposit did not cover."""
+    deposit = await demo.create_record(
         DepositCreate,
         buyer_id=demo.buyer_ids[profile],
         amount=demo.random.choice([2_000, 3_000, 5_000]) * FEN_PER_YUAN,
         method=PaymentMethod.TRANSFER,
     )
+    if deposit.debt_after > 0:
+        await demo.create_record(
+            RepaymentCreate,
+            buyer_id=deposit.buyer_id,
+            received=min(deposit.debt_after, deposit.deposit_after),
+            method=PaymentMethod.DEPOSIT,
+        )
 
 
 async def create_repayment(demo: DemoBusiness, profile: BuyerProfile) -> None:
