@@ -1,8 +1,7 @@
 import type {ReviewItem} from '../api/generated';
-import type {OtherOperation, QueueEntry, RecordOperation} from '../types/queue';
+import type {Operation, QueueEntry} from '../types/queue';
+import {getBuyerId, getTruckloadId} from './operations';
 import {hasRequestShape} from './requestShapes';
-
-export type Operation = RecordOperation | OtherOperation;
 
 export type ReviewOperation = Exclude<Operation, {type: 'print_event'}>;
 
@@ -26,10 +25,20 @@ function parseJson(text: string): unknown {
   }
 }
 
-export function getBuyerId(operation: Operation | null): string | null {
-  return operation && 'buyerId' in operation.request
-    ? (operation.request.buyerId ?? null)
-    : null;
+/** A device uploads in queue order, so a new buyer precedes the records that name it. */
+export function sortByUploadOrder(items: Iterable<ReviewItem>): ReviewItem[] {
+  return [...items].sort((left, right) => left.version - right.version);
+}
+
+/** Returns the pending buyer or truckload that must be accepted before `operation`. */
+export function findPrerequisiteItem(
+  operation: Operation | null,
+  pendingItems: ReadonlyMap<string, ReviewItem>,
+): ReviewItem | undefined {
+  return (
+    pendingItems.get(getBuyerId(operation) ?? '') ??
+    pendingItems.get(getTruckloadId(operation) ?? '')
+  );
 }
 
 /** Counts the buyer's records in review on the server or rejected on this device, each once. */

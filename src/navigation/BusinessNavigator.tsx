@@ -14,6 +14,7 @@ import {useSyncStatus} from '../hooks/useSyncStatus';
 import {BusinessLoadingScreen} from '../screens/businesses/BusinessLoadingScreen';
 import {openBusinessServices} from '../services/openBusinessServices';
 import type {StorageScope} from '../storage/keys';
+import {describeOperation} from '../utils/operationText';
 import {ScreenProviders} from './ScreenProviders';
 import {SectionTabs} from './SectionTabs';
 
@@ -57,6 +58,7 @@ function SyncedSections(): JSX.Element {
   const hasLedger = useLedgerState(({view}) => view !== null);
   const snapshotError = useSyncStatus(({error}) => (hasLedger ? null : error));
   const mergedBuyer = useSyncStatus(status => status.mergedBuyer);
+  const rejectedEntry = useSyncStatus(status => status.rejectedEntry);
   useSyncEffects();
 
   useEffect(() => {
@@ -65,6 +67,14 @@ function SyncedSections(): JSX.Element {
       statusStore.setState({mergedBuyer: null});
     }
   }, [mergedBuyer, statusStore, t]);
+
+  useEffect(() => {
+    if (rejectedEntry) {
+      const entry = describeOperation(rejectedEntry, t);
+      showToast(t('review.rejectedToast', {entry}), 'error');
+      statusStore.setState({rejectedEntry: null});
+    }
+  }, [rejectedEntry, statusStore, t]);
 
   return hasLedger ? (
     <SectionTabs />

@@ -62,12 +62,12 @@ export class JsonStorage {
     );
   }
 
-  private async listKeys(prefix: string): Promise<string[]> {
+  async listKeys(prefix: string): Promise<string[]> {
     const keys = await wrapError(() => this.storage.getAllKeys());
     return keys.filter(key => key.startsWith(prefix));
   }
 
-  private readMany<Value>(keys: string[]): Promise<Map<string, Value>> {
+  readMany<Value>(keys: string[]): Promise<Map<string, Value>> {
     return wrapError(async () => {
       const values = new Map<string, Value>();
       for (const [key, text] of Object.entries(

@@ -1,3 +1,4 @@
+import type {BusinessWithRole, Member} from '../api/generated';
 import type {ConfirmedRows, ServerClock} from '../types/ledger';
 import type {JsonStorage, StorageWrites} from './JsonStorage';
 import {storageKeys, type StorageScope} from './keys';
@@ -50,6 +51,29 @@ export async function loadLedger(
       pendingReviewItems: collectRows('pendingReviewItems'),
     },
   };
+}
+
+/** Lists the businesses that the user can open without a connection, oldest first. */
+export async function listStoredBusinesses(
+  storage: JsonStorage,
+  userId: string,
+): Promise<BusinessWithRole[]> {
+  const keys = await storage.listKeys(storageKeys.userLedgersPrefix(userId));
+  const metadataByKey = await storage.readMany<Metadata>(
+    keys.filter(key => key.endsWith(':metadata')),
+  );
+  const businesses: BusinessWithRole[] = [];
+  for (const {business} of metadataByKey.values()) {
+    const prefix = storageKeys.ledgerPrefix({userId, businessId: business.id});
+    const members = await storage.readByPrefix<Member>(`${prefix}members:`);
+    const member = [...members.values()].find(row => row.userId === userId);
+    if (member) {
+      businesses.push({...business, role: member.role});
+    }
+  }
+  return businesses.sort(
+    (left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt),
+  );
 }
 
 /** Returns the writes that turn the stored `previous` rows into `next`. */

@@ -12,7 +12,8 @@ export interface Session extends AuthSession {
 
 /** Explains why the user is on Sign-in or Business Picker without having asked. */
 export type SessionNotice =
-  {type: 'session_expired'} | {type: 'removed'; businessName: string};
+  | {type: 'session_expired'}
+  | {type: 'removed'; businessId: string; businessName: string};
 
 export interface SessionState {
   session: Session | null;

@@ -1,4 +1,5 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {QueueEntry} from '../types/queue';
 
 export interface SyncStatus {
   isOnline: boolean;
@@ -7,6 +8,8 @@ export interface SyncStatus {
   error: unknown;
   /** The last buyer created here who turned out to exist already. */
   mergedBuyer: {name: string} | null;
+  /** The last entry that the server refused, until the user has been told. */
+  rejectedEntry: QueueEntry | null;
 }
 
 export type SyncStatusStore = StoreApi<SyncStatus>;
@@ -17,5 +20,6 @@ export function createSyncStatusStore(): SyncStatusStore {
     isSyncing: false,
     error: null,
     mergedBuyer: null,
+    rejectedEntry: null,
   }));
 }

@@ -26,6 +26,8 @@ export type OtherOperation =
   | {type: 'settlement_line'; request: SettlementLineCorrection}
   | {type: 'print_event'; request: PrintEventCreate & {recordId: string}};
 
+export type Operation = RecordOperation | OtherOperation;
+
 export interface QueueMetadata {
   /** The request's `clientId`. */
   id: string;
@@ -40,7 +42,7 @@ export interface QueueMetadata {
   internalErrorCount?: number;
 }
 
-export type QueueEntry = (RecordOperation | OtherOperation) & QueueMetadata;
+export type QueueEntry = Operation & QueueMetadata;
 
 export type QueueEntryOf<Type extends QueueEntry['type']> = Extract<
   QueueEntry,

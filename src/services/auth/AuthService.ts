@@ -93,6 +93,19 @@ export class AuthService {
     return this.updateSession(userId, session => ({...session, business}));
   }
 
+  /** Keeps the session's copy of the name current. Does nothing if another business is selected. */
+  updateBusinessName(
+    userId: string,
+    {id, name}: SelectedBusiness,
+  ): Promise<void> {
+    return this.runExclusive(async () => {
+      const session = this.getSession(userId);
+      if (session?.business?.id === id && session.business.name !== name) {
+        await this.saveSession({...session, business: {id, name}}, null);
+      }
+    });
+  }
+
   /** Leaves a business from which the user was removed. Its queue entries stay on the device. */
   async leaveBusiness(scope: StorageScope): Promise<void> {
     const business = this.getSession(scope.userId)?.business;
@@ -102,6 +115,7 @@ export class AuthService {
         session => ({...session, business: null}),
         {
           type: 'removed',
+          businessId: business.id,
           businessName: business.name,
         },
       );

@@ -98,6 +98,9 @@ async function rejectEntry(
 ): Promise<void> {
   const rejectedEntry: QueueEntry = {...entry, state: 'rejected', errorCode};
   await saveEntry(context, rejectedEntry);
+  if (entry.type !== 'print_event') {
+    context.statusStore.setState({rejectedEntry});
+  }
   await uploadRejectedEntry(context, rejectedEntry);
 }
 

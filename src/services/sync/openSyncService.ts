@@ -85,6 +85,10 @@ function startSyncLoop(
       await flushSyncQueue(context);
       await uploadOrphanedEntries(context, orphanedEntries);
       await pullChanges(context);
+      const {confirmed} = ledgerStore.getState();
+      if (confirmed) {
+        await app.auth.updateBusinessName(scope.userId, confirmed.business);
+      }
     } catch (error) {
       if (hasErrorCode(error, 'not_a_member')) {
         await app.auth.leaveBusiness(scope);

@@ -11,4 +11,15 @@ export const businesses = {
   accept: 'Accept',
   emptyTitle: 'Set up your stall',
   emptyMessage: 'Create your own business, or ask its Owner to invite you.',
+  current: 'Current',
+  checkInvites: 'Check for invites',
+  noInvites: 'No invites for you yet',
+  storedOnly:
+    "Couldn't update this list. Businesses already on this device still open.",
+  removed:
+    'You were removed from {{businessName}}. Ask its Owner if you need to get back in.',
+  removedUnsynced_one:
+    '1 unsynced record is kept on this device. It goes to the Owner when another member signs in here.',
+  removedUnsynced_other:
+    '{{count}} unsynced records are kept on this device. They go to the Owner when another member signs in here.',
 };

@@ -1,6 +1,86 @@
 export const review = {
+  title: 'Owner review',
+  needsReview: 'Needs review',
   view: 'View',
   buyerNotice_one: '1 record needs Owner review and is not in these balances.',
   buyerNotice_other:
     '{{count}} records need Owner review and are not in these balances.',
+  rejectedToast: '{{entry}} was not posted. It needs Owner review.',
+  pendingTab: 'Waiting',
+  decidedTab: 'Decided',
+  emptyTitle: 'Nothing needs review',
+  emptyMessage:
+    "A record that can't be posted when it syncs waits here for the Owner, so that it is never lost.",
+  noDecisionsTitle: 'No decisions yet',
+  noDecisionsMessage: 'What the Owner accepts or discards is listed here.',
+  notUploaded_one: '1 refused record appears here after the next sync.',
+  notUploaded_other:
+    '{{count}} refused records appear here after the next sync.',
+  clerkNotice:
+    'Waiting for the Owner to decide. Until then, these count in no balance.',
+  unreadable: "Details can't be read",
+  unreadableHint: 'Ask who entered it, enter it again, then discard this one.',
+  moreLines_one: 'and 1 more line',
+  moreLines_other: 'and {{count}} more lines',
+  openTruckload: 'Open truckload',
+  openRecord: 'Open record',
+  accept: 'Accept',
+  checkAndAccept: 'Check and accept',
+  acceptBuyerFirst: 'Accept buyer first',
+  acceptTruckloadFirst: 'Accept truckload first',
+  prerequisite: '{{name}} is new and is also waiting for review.',
+  accepted: 'Accepted',
+  acceptedBy: 'Accepted by {{name}} · {{time}}',
+  duplicateBuyerHint:
+    'If this is the same buyer, discard this one, then choose the existing buyer when you accept their records.',
+  discard: 'Discard',
+  discarded: 'Discarded',
+  discardedBy: 'Discarded by {{name}} · {{time}}\nReason: {{reason}}',
+  discardTitle: 'Discard this record?',
+  discardMessage:
+    "It will never be posted, and this can't be undone. Your team can see the reason.",
+  fields: {
+    enteredBy: 'Entered by',
+    time: 'Time',
+    paidNow: 'Paid now ({{method}})',
+    depositUsed: 'Deposit used',
+    method: 'Method',
+    phone: 'Phone',
+    supplier: 'Supplier',
+    arrivedOn: 'Arrival date',
+  },
+  nameField: {
+    buyer: 'Buyer name',
+    truckload: 'Plate',
+    settlement_line: 'Label',
+  },
+  acceptTitle: {
+    buyer: 'Add this buyer?',
+    truckload: 'Add this truckload?',
+    settlement_line: 'Add this settlement line?',
+  },
+  acceptAll: {
+    notice: '{{itemCount}} records were left unsent by someone who signed out.',
+    action: 'Accept all',
+    title: 'Accept {{itemCount}} records?',
+    message:
+      'They are posted unchanged and in order, under their original author and time.',
+    progress: '{{acceptedCount}} of {{itemCount}} accepted',
+    stopped:
+      'Stopped at the record below. It and the ones after it are still waiting.',
+    done: '{{itemCount}} records accepted',
+  },
+  causes: {
+    author_signed_out:
+      'Its author signed out or was removed before it was sent.',
+    insufficient_deposit:
+      "The buyer's deposit was no longer enough when this synced.",
+    truckload_settled:
+      'Its truckload was settled before this synced. It must be reopened to take this.',
+    owner_required: 'Its author was not an Owner when this synced.',
+    not_found: 'Its buyer or truckload was not in the ledger when this synced.',
+    validation_failed: 'The server did not accept one of its values.',
+    internal_error: 'The server failed each time this was sent.',
+    unknown: 'The server refused this.',
+  },
 };

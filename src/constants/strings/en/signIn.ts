@@ -19,4 +19,7 @@ export const signIn = {
   cooldown: 'Too many tries. Try again in {{time}}.',
   sessionExpired:
     'Your sign-in has expired. Unsynced records are safe and will sync after you sign in.',
+  sendLimit: 'You can ask for a new code in {{time}}.',
+  enterExistingCode: 'I already have a code',
+  codeResent: 'New code sent',
 };

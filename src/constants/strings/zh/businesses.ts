@@ -14,4 +14,11 @@ export const businesses: ChineseStrings<typeof english> = {
   accept: '接受',
   emptyTitle: '先建好你的档口',
   emptyMessage: '自己新建一个档口，或者请老板邀请你加入。',
+  current: '当前',
+  checkInvites: '查看新邀请',
+  noInvites: '还没有收到邀请',
+  storedOnly: '列表没能更新。本机打开过的档口照常能进。',
+  removed: '你已被移出“{{businessName}}”。需要再加入，请找老板重新邀请。',
+  removedUnsynced_other:
+    '本机还留着 {{count}} 笔未同步的单。别的员工在本机登录后，会交给老板处理。',
 };
