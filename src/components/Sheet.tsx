@@ -9,6 +9,7 @@ import {
   useEffect,
   useEffectEvent,
   useRef,
+  useState,
   type JSX,
   type ReactNode,
 } from 'react';
@@ -19,6 +20,7 @@ import {colors} from '../constants/colors';
 import {radii, spacing} from '../constants/spacing';
 import {useLayout} from '../hooks/useLayout';
 import {Button} from './Button';
+import {Dialog} from './Dialog';
 import {Text} from './Text';
 import {IsInSheetContext} from './TextInput';
 
@@ -35,6 +37,8 @@ interface SheetProps {
   isFullHeight?: boolean;
   /** Prevents closing, while a request is under way. */
   isLocked?: boolean;
+  /** Asks before closing, so that typed text is not lost. */
+  hasUnsavedChanges?: boolean;
   children: ReactNode;
 }
 
@@ -49,16 +53,26 @@ export function Sheet({
   maxWidth = 560,
   isFullHeight = false,
   isLocked = false,
+  hasUnsavedChanges = false,
   children,
 }: SheetProps): JSX.Element {
   const {t} = useTranslation();
   const {width, isPhone} = useLayout();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+
+  function requestClose(): void {
+    if (hasUnsavedChanges) {
+      setIsConfirmingClose(true);
+    } else {
+      onClose();
+    }
+  }
 
   const handleBackPress = useEffectEvent(() => {
     if (!isLocked) {
-      onClose();
+      requestClose();
     }
     return true;
   });
@@ -102,12 +116,26 @@ export function Sheet({
           isIconOnly
           variant="muted"
           disabled={isLocked}
-          onPress={onClose}
+          onPress={requestClose}
         />
       </View>
       <View style={bodyStyle}>
         <IsInSheetContext value>{children}</IsInSheetContext>
       </View>
+      {isConfirmingClose && (
+        <Dialog
+          title={t('common.unsavedChanges.title')}
+          closeLabel={t('common.unsavedChanges.keepEditing')}
+          actions={[
+            {
+              label: t('common.unsavedChanges.discard'),
+              variant: 'danger',
+              onPress: onClose,
+            },
+          ]}
+          onClose={() => setIsConfirmingClose(false)}
+        />
+      )}
     </View>
   );
 

@@ -17,6 +17,7 @@ interface TextRules {
 export interface TextFieldState {
   /** The sanitized text, ready to send. */
   value: string;
+  isDirty: boolean;
   /** Props for `TextField`. */
   inputProps: {
     value: string;
@@ -50,6 +51,7 @@ export function useTextField(
 
   return {
     value,
+    isDirty: text !== initialText,
     inputProps: {
       value: text,
       error: showsError ? getError() : undefined,

@@ -64,6 +64,11 @@ export const common = {
     downloading: 'Downloading… {{percent}}%',
     failed: "Couldn't export",
   },
+  unsavedChanges: {
+    title: 'Discard what you typed?',
+    keepEditing: 'Keep editing',
+    discard: 'Discard',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Your saved records are safe on this device, synced or not.',

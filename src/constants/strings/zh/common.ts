@@ -65,6 +65,11 @@ export const common: ChineseStrings<typeof english> = {
     downloading: '正在下载… {{percent}}%',
     failed: '导出失败',
   },
+  unsavedChanges: {
+    title: '填的内容不要了？',
+    keepEditing: '继续填',
+    discard: '不要了',
+  },
   crash: {
     title: '出了点问题',
     message: '已保存的单都还在本机，没同步的也不会丢。',
