@@ -1,6 +1,7 @@
 import type {JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dialog} from '../../components/Dialog';
+import {Notice} from '../../components/Notice';
 import {TextField} from '../../components/TextField';
 import {showToast} from '../../components/Toast';
 import {MAX_NOTE_LENGTH} from '../../constants/limits';
@@ -16,6 +17,8 @@ interface CorrectionDialogProps {
   correction: Correction;
   /** The form's result, with every optional field set, so that none of the original's survives. */
   input: RecordInput;
+  /** A further effect that the Owner confirms, such as excess becoming deposit. */
+  notice?: string;
   onSaved(recordId: string): void;
   onClose(): void;
 }
@@ -24,6 +27,7 @@ interface CorrectionDialogProps {
 export function CorrectionDialog({
   correction,
   input,
+  notice,
   onSaved,
   onClose,
 }: CorrectionDialogProps): JSX.Element {
@@ -75,6 +79,7 @@ export function CorrectionDialog({
           onPress: () => reason.validate() && write.submit(),
         },
       ]}>
+      {notice !== undefined && <Notice tone="warning" message={notice} />}
       {isEdit && (
         <TextField
           label={t('terms.reason')}
