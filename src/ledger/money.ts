@@ -13,11 +13,17 @@ export function formatMoneyInput(fen: number): string {
   return `${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
 
+function groupThousands(text: string): string {
+  return text.replace(/\B(?=(\d{3})+(\.|$))/g, ',');
+}
+
+/** Formats yuan text that is still being typed: "3200." is "¥3,200.". */
+export function formatTypedYuan(text: string): string {
+  return `¥${groupThousands(text)}`;
+}
+
 function formatWithSymbol(fen: number, symbol: string): string {
-  const grouped = formatMoneyInput(Math.abs(fen)).replace(
-    /\B(?=(\d{3})+\.)/g,
-    ',',
-  );
+  const grouped = groupThousands(formatMoneyInput(Math.abs(fen)));
   return `${fen < 0 ? MINUS_SIGN : ''}${symbol}${grouped}`;
 }
 
