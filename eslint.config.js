@@ -88,6 +88,11 @@ module.exports = [
       ],
     },
   },
+  {
+    // A printer's status byte is a bit field.
+    files: ['src/services/printing/openPrinterSession.ts'],
+    rules: {'no-bitwise': 'off'},
+  },
   ...LAYERS.flatMap((directories, index) =>
     directories.map(directory =>
       restrictImports(directory, LAYERS.slice(0, index).flat()),

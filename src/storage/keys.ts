@@ -13,6 +13,10 @@ export const storageKeys = {
   session: 'session',
   language: 'language',
   provisionalCount: 'provisionalCount',
+  printSettings: 'printSettings',
+  printJobsPrefix: (scope: StorageScope) =>
+    `printJob:${scope.userId}:${scope.businessId}:`,
+  userPrintJobsPrefix: (userId: string) => `printJob:${userId}:`,
   ledgerPrefix: (scope: StorageScope) =>
     `ledger:${scope.userId}:${scope.businessId}:`,
   userLedgersPrefix: (userId: string) => `ledger:${userId}:`,

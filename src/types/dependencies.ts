@@ -1,6 +1,7 @@
 import type {AxiosAdapter} from 'axios';
 import type {RefObject} from 'react';
 import type {View} from 'react-native';
+import type {ReceiptPrinter} from './printing';
 
 export type Language = 'zh' | 'en';
 
@@ -71,4 +72,5 @@ export interface AppDependencies {
   network: Network;
   device: Device;
   files: FileExchange;
+  printer: ReceiptPrinter;
 }

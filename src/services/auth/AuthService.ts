@@ -84,6 +84,9 @@ export class AuthService {
     await this.storage.removeByPrefix(
       storageKeys.userLedgersPrefix(session.user.id),
     );
+    await this.storage.removeByPrefix(
+      storageKeys.userPrintJobsPrefix(session.user.id),
+    );
   }
 
   selectBusiness(
@@ -121,6 +124,7 @@ export class AuthService {
       );
     }
     await this.storage.removeByPrefix(storageKeys.ledgerPrefix(scope));
+    await this.storage.removeByPrefix(storageKeys.printJobsPrefix(scope));
   }
 
   private getSession(userId: string): Session | null {

@@ -1,0 +1,46 @@
+import type {JSX} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Dialog} from '../../components/Dialog';
+import {Notice} from '../../components/Notice';
+import {usePrintService} from '../../hooks/usePrinting';
+import type {PrintJob} from '../../types/printing';
+import {PrintJobList} from './PrintJobList';
+import {useRemedyAction} from './useRemedyAction';
+
+interface PrintFailureDialogProps {
+  failedJobs: readonly PrintJob[];
+  onClose(): void;
+}
+
+export function PrintFailureDialog({
+  failedJobs,
+  onClose,
+}: PrintFailureDialogProps): JSX.Element {
+  const {t} = useTranslation();
+  const {queue} = usePrintService();
+  const error = failedJobs.at(-1)?.error;
+  const remedyAction = useRemedyAction(error, onClose);
+  const hasRecord = failedJobs.some(job => job.content.type === 'record');
+  return (
+    <Dialog
+      title={t('printing.printFailed')}
+      message={hasRecord ? t('printing.recordsAreSaved') : undefined}
+      closeLabel={t('common.close')}
+      onClose={onClose}
+      actions={[
+        {
+          label: t('printing.dismiss'),
+          variant: 'secondary',
+          onPress: () => queue.dismissJobs(failedJobs),
+        },
+        {label: t('common.retry'), onPress: () => queue.retryJobs(failedJobs)},
+      ]}>
+      <PrintJobList jobs={failedJobs} />
+      {error && (
+        <Notice tone="danger" message={t(`printing.errors.${error}`)} />
+      )}
+      {remedyAction && <Button icon="cog-outline" {...remedyAction} />}
+    </Dialog>
+  );
+}

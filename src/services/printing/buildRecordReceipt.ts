@@ -1,0 +1,132 @@
+import type {TFunction} from 'i18next';
+import type {DisplayRecord} from '../../types/ledger';
+import type {ReceiptBlock, ReceiptDocument} from '../../types/receipt';
+import {formatDateTime} from '../../utils/dates';
+import {formatReceiptNo} from '../../utils/recordText';
+import {
+  buildCreditNoteBlocks,
+  buildDepositBlocks,
+  buildDepositRefundBlocks,
+  buildRepaymentBlocks,
+} from './paymentBlocks';
+import {
+  BLANK_LINE,
+  buildFooter,
+  buildHeader,
+  DIVIDER,
+  includeIf,
+  type ReceiptBusiness,
+} from './receiptBlocks';
+import {buildSaleBlocks} from './saleBlocks';
+
+export interface ReceiptDetails {
+  business: ReceiptBusiness;
+  buyerName: string;
+  clerkName: string;
+  isReprint: boolean;
+}
+
+export function buildRecordReceipt(
+  record: DisplayRecord,
+  {business, buyerName, clerkName, isReprint}: ReceiptDetails,
+  t: TFunction,
+): ReceiptDocument {
+  return [
+    ...buildHeader(business, getReceiptTitle(record, t)),
+    ...buildMarks(record, isReprint, t),
+    BLANK_LINE,
+    {
+      type: 'row',
+      label: t('receipts.buyer', {name: buyerName}),
+      value: formatReceiptNo(record),
+      emphasis: 'bold',
+    },
+    {
+      type: 'row',
+      label: formatDateTime(record.createdAt),
+      value: t('receipts.clerk', {name: clerkName}),
+    },
+    DIVIDER,
+    ...buildBody(record, t),
+    ...buildRemarks(record, t),
+    ...includeIf(
+      needsSignature(record),
+      BLANK_LINE,
+      {type: 'text', text: t('receipts.signature')},
+      BLANK_LINE,
+    ),
+    ...buildFooter(business),
+  ];
+}
+
+export function getReceiptTitle(record: DisplayRecord, t: TFunction): string {
+  if ('isOpening' in record && record.isOpening) {
+    return t(
+      record.type === 'sale' ? 'terms.openingDebt' : 'terms.openingDeposit',
+    );
+  }
+  return t(`receipts.titles.${record.type}`);
+}
+
+function buildMarks(
+  record: DisplayRecord,
+  isReprint: boolean,
+  t: TFunction,
+): ReceiptBlock[] {
+  const mark = {type: 'text', align: 'center', emphasis: 'bold'} as const;
+  return [
+    ...includeIf(record.voided, {
+      ...mark,
+      text: t('receipts.marks.void'),
+      emphasis: 'large',
+    }),
+    ...includeIf(isReprint, {...mark, text: t('receipts.marks.reprint')}),
+    ...includeIf(record.receiptNo === null, {
+      ...mark,
+      text: t('receipts.marks.provisional'),
+    }),
+  ];
+}
+
+function buildBody(record: DisplayRecord, t: TFunction): ReceiptBlock[] {
+  switch (record.type) {
+    case 'sale':
+      return buildSaleBlocks(record, t);
+    case 'repayment':
+      return buildRepaymentBlocks(record, t);
+    case 'deposit':
+      return buildDepositBlocks(record, t);
+    case 'credit_note':
+      return buildCreditNoteBlocks(record, t);
+    case 'deposit_refund':
+      return buildDepositRefundBlocks(record, t);
+  }
+}
+
+function buildRemarks(record: DisplayRecord, t: TFunction): ReceiptBlock[] {
+  const remarks: string[] = [];
+  if (record.note) {
+    remarks.push(t('receipts.note', {note: record.note}));
+  }
+  if (record.voidReason) {
+    remarks.push(t('receipts.voidReason', {reason: record.voidReason}));
+  }
+  if (record.receiptNo === null) {
+    remarks.push(t('receipts.provisionalNotice'));
+  }
+  return includeIf(
+    remarks.length > 0,
+    DIVIDER,
+    ...remarks.map((text): ReceiptBlock => ({type: 'text', text})),
+  );
+}
+
+/** The buyer signs for goods taken on credit and for money handed back. */
+function needsSignature(record: DisplayRecord): boolean {
+  if (record.voided) {
+    return false;
+  }
+  return record.type === 'sale'
+    ? record.total > record.paidNow + record.depositUsed
+    : record.type === 'credit_note' || record.type === 'deposit_refund';
+}
