@@ -28,6 +28,9 @@ from stallbook.spreadsheets.downloads import Download, create_download
 from stallbook.spreadsheets.languages import Language
 from stallbook.transactions import BusinessTransaction, Caller, read_business, write_business
 
+# Bounds the memory and the event loop time of one INSERT; all batches share one transaction.
+BATCH_ROW_COUNT = 1_000
+
 
 async def get_import_template(caller: Caller, language: Language) -> Download:
     await _require_owner(caller)
@@ -59,12 +62,13 @@ async def import_buyers(caller: Caller, content: bytes) -> CreateResult[ImportTo
         # The role can change while the file is parsed.
         write.require_owner()
         await _mark_existing_buyers(write, rows)
-        requests = [_build_request(row) for row in rows if row.status is ImportRowStatus.NEW]
-        if requests:
-            await insert_buyers(write, requests)
-        else:
+        new_rows = [row for row in rows if row.status is ImportRowStatus.NEW]
+        for start in range(0, len(new_rows), BATCH_ROW_COUNT):
+            batch = new_rows[start : start + BATCH_ROW_COUNT]
+            await insert_buyers(write, [_build_request(row) for row in batch])
+        if not new_rows:
             write.set_rollback_only()
-    return CreateResult(_calculate_totals(rows), is_new=bool(requests))
+    return CreateResult(_calculate_totals(rows), is_new=bool(new_rows))
 
 
 async def _require_owner(caller: Caller) -> None:

@@ -38,14 +38,7 @@ def select_records(read: BusinessRead, *conditions: ColumnElement[bool]) -> Reco
     return select(records).where(records.c.business_id == read.business_id, *conditions)
 
 
-def select_listed_records(
-    read: BusinessRead, tab: ReportTab, report_filter: ReportFilter
-) -> RecordSelection:
-    """Select the report's records as they are stored."""
-    return select_counted_records(read, tab, report_filter).with_only_columns(records)
-
-
-def select_counted_records(
+def select_report_records(
     read: BusinessRead, tab: ReportTab, report_filter: ReportFilter
 ) -> RecordSelection:
     """Select the report's records with the amounts that its totals count."""

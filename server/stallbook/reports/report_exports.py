@@ -9,7 +9,7 @@ from sqlalchemy import select
 from stallbook.models import buyers, members, records, truckloads
 from stallbook.reports import labels
 from stallbook.reports.export_columns import VOID_AMOUNT, get_report_columns
-from stallbook.reports.filters import NEWEST_FIRST, select_counted_records
+from stallbook.reports.filters import NEWEST_FIRST, select_report_records
 from stallbook.reports.requests import ReportExportQuery, ReportTab
 from stallbook.reports.row_limits import check_row_count
 from stallbook.reports.sums import RecordSelection
@@ -66,7 +66,7 @@ class ReportSheet:
 
 async def export_report(caller: Caller, tab: ReportTab, query: ReportExportQuery) -> Download:
     async with export_semaphore, read_business(caller) as read:
-        selection = select_counted_records(read, tab, query)
+        selection = select_report_records(read, tab, query)
         await check_row_count(read, selection, MAX_EXPORT_ROW_COUNT)
         return await create_download(
             labels.build_file_name(tab, query),

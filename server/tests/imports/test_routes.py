@@ -5,6 +5,7 @@ from datetime import date
 import pytest
 from openpyxl import load_workbook
 
+from stallbook.imports import service
 from stallbook.imports.limits import MAX_FILE_BYTES
 from tests.api_client import get_refusal, parse_success
 from tests.imports.import_files import SAMPLE_CSV, SAMPLE_VALUES, parse_values, save_workbook
@@ -67,6 +68,14 @@ def test_import_adds_buyers_with_their_opening_balances(api):
     assert upload_file(api, IMPORT_PATH).status_code == 201
 
     assert get_balances_by_name(api) == {"王姐水果店": (120_050, 20_000), "阿堃": (0, 50_000)}
+
+
+def test_rows_of_every_batch_are_imported(api, monkeypatch):
+    monkeypatch.setattr(service, "BATCH_ROW_COUNT", 2)
+
+    upload_file(api, IMPORT_PATH, b"name\nA\nB\nC\n")
+
+    assert sorted(get_balances_by_name(api)) == ["A", "B", "C"]
 
 
 def test_opening_debt_has_the_date_of_its_row(api):
