@@ -14,6 +14,7 @@ import {sizes, spacing} from '../../constants/spacing';
 import {useLayout} from '../../hooks/useLayout';
 import {useLedger} from '../../hooks/useLedger';
 import type {SectionNavigation} from '../../navigation/types';
+import {PrinterStatusPill} from '../printing/PrinterStatusPill';
 import {SyncStatusPill} from './SyncStatusPill';
 
 interface BusinessScreenProps {
@@ -37,7 +38,12 @@ export function BusinessScreen({
       title={title}
       onBack={isRoot ? undefined : () => navigation.goBack()}
       titleAccessory={isRoot && <BusinessSwitchButton />}
-      actions={<SyncStatusPill />}
+      actions={
+        <>
+          <SyncStatusPill />
+          <PrinterStatusPill />
+        </>
+      }
       hasBottomInset={isLandscape}>
       {children}
     </ScreenFrame>

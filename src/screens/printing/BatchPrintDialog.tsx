@@ -78,7 +78,7 @@ function BatchProgressDialog({
       </View>
       <PrintJobList jobs={jobs} />
       {error && (
-        <Notice tone="danger" message={t(`printing.errors.${error}`)} />
+        <Notice tone="danger" message={t(`printing.causes.${error}`)} />
       )}
       {remedyAction && <Button icon="cog-outline" {...remedyAction} />}
     </Dialog>

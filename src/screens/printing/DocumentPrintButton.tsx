@@ -13,12 +13,15 @@ interface DocumentPrintButtonProps extends Partial<
   /** Names the job in the print history. */
   title: string;
   buildDocument(): ReceiptDocument;
+  /** False on a screen that lists failed jobs itself. */
+  hasFailureDialog?: boolean;
 }
 
 /** Prints a document other than a record's receipt, and reports the outcome. */
 export function DocumentPrintButton({
   title,
   buildDocument,
+  hasFailureDialog = true,
   ...buttonProps
 }: DocumentPrintButtonProps): JSX.Element {
   const {t} = useTranslation();
@@ -43,7 +46,7 @@ export function DocumentPrintButton({
         isLoading={buttonProps.isLoading || jobs.some(isJobActive)}
         onPress={() => setBatchId(queue.printDocument(title, buildDocument()))}
       />
-      {jobs.some(isJobFailed) && (
+      {hasFailureDialog && jobs.some(isJobFailed) && (
         <PrintFailureDialog
           failedJobs={jobs}
           onClose={() => setBatchId(null)}

@@ -24,7 +24,7 @@ export function PrintFailureDialog({
   const hasRecord = failedJobs.some(job => job.content.type === 'record');
   return (
     <Dialog
-      title={t('printing.printFailed')}
+      title={t('printing.status.failed')}
       message={hasRecord ? t('printing.recordsAreSaved') : undefined}
       closeLabel={t('common.close')}
       onClose={onClose}
@@ -38,7 +38,7 @@ export function PrintFailureDialog({
       ]}>
       <PrintJobList jobs={failedJobs} />
       {error && (
-        <Notice tone="danger" message={t(`printing.errors.${error}`)} />
+        <Notice tone="danger" message={t(`printing.causes.${error}`)} />
       )}
       {remedyAction && <Button icon="cog-outline" {...remedyAction} />}
     </Dialog>

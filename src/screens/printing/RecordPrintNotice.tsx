@@ -23,7 +23,7 @@ export function RecordPrintNotice({
   if (!job) {
     return null;
   }
-  const cause = job.error && t(`printing.errors.${job.error}`);
+  const cause = job.error && t(`printing.causes.${job.error}`);
   if (job.state !== 'failed') {
     const tone = job.state === 'done' ? 'success' : 'brand';
     return (
@@ -40,7 +40,7 @@ export function RecordPrintNotice({
         <Icon name="printer-alert" color="danger" />
         <View role="alert" style={styles.lines}>
           <Text variant="bodyBold" color="danger">
-            {t('printing.printFailed')}
+            {t('printing.status.failed')}
           </Text>
           <Text variant="caption" color="danger">
             {cause}

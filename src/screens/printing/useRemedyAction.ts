@@ -3,9 +3,10 @@ import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '../../components/Button';
 import {useAppServices} from '../../hooks/useServices';
 import type {SectionNavigation} from '../../navigation/types';
-import type {PrintErrorCode, PrinterStatus} from '../../types/printing';
+import type {PrintErrorCode} from '../../types/printing';
+import type {DisplayStatus} from './statusAppearances';
 
-type Cause = PrintErrorCode | PrinterStatus | null | undefined;
+type Cause = PrintErrorCode | DisplayStatus | null | undefined;
 
 const PERMISSION_CAUSES: Cause[] = ['bluetooth_denied', 'local_network_denied'];
 const SETUP_CAUSES: Cause[] = ['no_printer', 'unreachable', 'unsupported'];

@@ -1,4 +1,4 @@
-import type {PrintErrorCode} from '../../../types/printing';
+import type {PrintErrorCode, PrinterStatus} from '../../../types/printing';
 
 export const printing = {
   title: 'Printer Settings',
@@ -7,7 +7,11 @@ export const printing = {
   reprint: 'Reprint',
   dismiss: 'Dismiss',
   openSystemSettings: 'Open settings',
-  printFailed: 'Print failed',
+  testPrint: 'Test print',
+  checkStatus: 'Check',
+  changePrinter: 'Change printer',
+  removePrinter: 'Remove printer',
+  preview: 'Receipt preview',
   recordsAreSaved: 'Every record is saved. Only the printing is left to do.',
   documentPrinted: 'Printed: {{title}}',
   jobState: {
@@ -25,7 +29,77 @@ export const printing = {
     title: 'Batch print',
     progress: '{{doneCount}} of {{jobCount}} printed',
   },
-  errors: {
+  empty: {
+    title: 'Connect a receipt printer',
+    message:
+      'Use a 58 or 80 mm ESC/POS printer with Chinese fonts. Not every model works, so check with the seller and run a test print.',
+  },
+  transport: {tcp: 'Network', ble: 'Bluetooth', classic: 'Paired Bluetooth'},
+  bluetooth: {
+    title: 'Find a Bluetooth printer',
+    androidHint:
+      "Turn the printer on and keep it close. If it isn't listed, pair it in the system Bluetooth settings first (the PIN is usually 0000 or 1234).",
+    iosHint:
+      'Turn the printer on and keep it close. On an iPad or iPhone it must support Bluetooth Low Energy (BLE).',
+    searching: 'Searching…',
+    searchAgain: 'Search again',
+    searchFailed: "Couldn't search",
+    noneFound: 'No printers found',
+    noneFoundHint: "Check that the printer isn't connected to another device.",
+  },
+  network: {
+    title: 'Enter a network printer',
+    instructions:
+      'Put the printer on the same Wi-Fi or router as this device. Most printers print their IP address if you hold Feed while turning them on.',
+    address: 'IP address',
+    portHint: 'The port is 9100 unless you add one after a colon.',
+    invalidAddress: 'Enter an address like 192.168.1.100',
+    confirm: 'Use this printer',
+  },
+  paper: {
+    title: 'Paper',
+    width: 'Paper width',
+    reducedColumns: '42 characters a line',
+    reducedColumnsHint: "Turn on if the test print's ruler wraps.",
+    copies: 'Number of copies',
+    copyCount_one: '{{count}} copy',
+    copyCount_other: '{{count}} copies',
+  },
+  text: {
+    title: 'Header and footer',
+    scope: 'Printed on every receipt, from all devices of this business.',
+    receiptHeader: 'Header text',
+    receiptFooter: 'Footer text',
+    headerHint: 'Such as your stall number and phone',
+    footerHint: 'Such as payment details or a thank-you',
+    notSet: 'Not set',
+    saved: 'Header and footer saved',
+  },
+  jobs: {
+    failed: 'Failed prints',
+    recent: 'Recent prints',
+    empty: 'What you print on this device is listed here.',
+  },
+  status: {
+    no_printer: 'No printer',
+    checking: 'Checking printer',
+    printing: 'Printing',
+    failed: 'Print failed',
+    connected: 'Printer connected',
+    unknown: 'Status unknown',
+    paper_low: 'Paper low',
+    paper_out: 'Paper out',
+    cover_open: 'Cover open',
+    unreachable: 'Printer unreachable',
+    bluetooth_off: 'Bluetooth off',
+    bluetooth_denied: 'Permission needed',
+    local_network_denied: 'Printer unreachable',
+    unsupported: 'Not supported',
+  },
+  causes: {
+    unknown:
+      "The printer is connected but doesn't report its paper or cover. You can still print.",
+    paper_low: 'The paper is running low. Have a new roll ready.',
     no_printer: 'No printer was chosen. Choose one, then retry.',
     unreachable:
       "Can't reach the printer. Check that it is on, and nearby or on the same Wi-Fi.",
@@ -44,5 +118,8 @@ export const printing = {
       "Couldn't store the print job on this device. Free up some space, then retry.",
     event_not_stored:
       "Printed, but this device couldn't store that for the audit trail. Free up some space.",
-  } satisfies Record<PrintErrorCode, string>,
+  } satisfies Record<
+    PrintErrorCode | Exclude<PrinterStatus, 'connected'>,
+    string
+  >,
 };

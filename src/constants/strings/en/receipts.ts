@@ -41,13 +41,11 @@ export const receipts = {
   provisionalNotice: 'Not synced yet. The number and balances are provisional.',
   signature: 'Buyer signature:',
   test: {
-    title: 'Test print',
     columnCount: 'Columns',
     rulerHint:
       'Each ruler line above must fill exactly one line. If it wraps or falls short, change the paper width.',
     chineseSample: '中文 张三 阿堃',
     chineseHint: 'The line above must show Chinese and a yuan sign.',
-    bold: 'Bold',
     tall: 'Double height',
   },
   sample: {

@@ -45,12 +45,10 @@ export const receipts: ChineseStrings<typeof english> = {
   provisionalNotice: '本单还没同步，单号和余额以同步后的为准。',
   signature: '客户签字:',
   test: {
-    title: '打印测试',
     columnCount: '每行字符数',
     rulerHint: '上面的标尺应正好占满一行。换行或没占满，请改纸宽。',
     chineseSample: '中文 张三 阿堃',
     chineseHint: '上一行应是汉字和人民币符号，没有乱码。',
-    bold: '加粗',
     tall: '倍高',
   },
   sample: {
