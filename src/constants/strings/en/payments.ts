@@ -1,1 +1,51 @@
-export const payments = {};
+export const payments = {
+  all: 'All',
+  method: 'Payment method',
+  changeBuyer: 'Change buyer',
+  chooseBuyer: 'Choose a buyer',
+  unknownBuyer: "This record's buyer was not found. Choose one to continue.",
+  repayment: {
+    title: 'Repay',
+    debtBefore: 'Outstanding',
+    debtAfter: 'Debt afterwards',
+    received: 'Received',
+    fromDeposit: 'From deposit of {{balance}}',
+    overDeposit: 'The deposit can pay at most {{limit}}',
+    confirm: 'Confirm repayment',
+    saved: 'Repayment of {{amount}} saved',
+  },
+  allocation: {
+    oldestFirst: 'Oldest sales first',
+    settledCount: 'Settles {{settledCount}} of {{saleCount}}',
+    repaid: 'Repaid now',
+    statusAfter: 'Afterwards',
+  },
+  roundOff: {
+    label: 'Round off and settle',
+    hint: 'Forgives up to {{limit}}',
+    overLimit: 'The rest is over the {{limit}} limit',
+    amount: '{{amount}} off',
+  },
+  excess: {
+    title: 'Excess becomes deposit',
+    notice: 'The extra {{excess}} becomes deposit',
+    message:
+      "You received {{received}} on a debt of {{debt}}. The extra {{excess}} goes into the buyer's deposit.",
+    confirm: 'Keep as deposit',
+  },
+  deposit: {
+    title: 'Deposit',
+    balanceBefore: 'Deposit balance',
+    balanceAfter: 'Balance afterwards',
+    belowSpent: 'Enter at least the {{spent}} already spent',
+    confirm: 'Confirm deposit',
+    saved: 'Deposit of {{amount}} saved',
+  },
+  refund: {
+    title: 'Refund deposit',
+    balanceAfter: 'Balance afterwards',
+    overBalance: 'You can refund at most {{limit}}',
+    confirm: 'Confirm refund',
+    saved: 'Refund of {{amount}} saved',
+  },
+};

@@ -1,0 +1,73 @@
+import type {PaymentMethod, SaleStatus} from '../api/generated';
+import {MAX_AMOUNT, MAX_WRITE_OFF} from '../constants/limits';
+import type {BuyerAccount, OpenSale} from '../types/ledger';
+import {
+  allocateRepayment,
+  getRoundOffAvailability,
+  type RepaymentAllocation,
+  type RoundOffAvailability,
+  type SaleAllocation,
+} from './allocation';
+import {getSaleStatus} from './saleTotals';
+
+export type BuyerBalances = Pick<
+  BuyerAccount,
+  'debtBalance' | 'depositBalance' | 'openSales'
+>;
+
+interface RepaymentDraft {
+  received: number;
+  method: PaymentMethod;
+  isRoundOffOn: boolean;
+}
+
+export interface RepaymentPreview extends RepaymentAllocation<OpenSale> {
+  roundOff: RoundOffAvailability;
+  debtAfter: number;
+  depositAfter: number;
+}
+
+/** The most that `method` can pay. Only cash and transfers may exceed the debt. */
+export function getRepaymentLimit(
+  {debtBalance, depositBalance}: BuyerBalances,
+  method: PaymentMethod,
+): number {
+  return method === 'deposit'
+    ? Math.max(0, Math.min(debtBalance, depositBalance, MAX_AMOUNT))
+    : MAX_AMOUNT;
+}
+
+/** `isRoundOffOn` has an effect only where round-off is allowed. */
+export function previewRepayment(
+  {debtBalance, depositBalance, openSales}: BuyerBalances,
+  {received, method, isRoundOffOn}: RepaymentDraft,
+): RepaymentPreview {
+  const roundOff =
+    received > 0
+      ? getRoundOffAvailability(debtBalance, received)
+      : 'not_needed';
+  const allocation = allocateRepayment(
+    openSales,
+    received,
+    isRoundOffOn && roundOff === 'allowed' ? MAX_WRITE_OFF : 0,
+  );
+  const {writeOff, excessAmount} = allocation;
+  const depositUsed = method === 'deposit' ? received : 0;
+  return {
+    ...allocation,
+    roundOff,
+    debtAfter: debtBalance - (received - excessAmount) - writeOff,
+    depositAfter: depositBalance - depositUsed + excessAmount,
+  };
+}
+
+export function getStatusAfterAllocation({
+  sale,
+  amount,
+  writeOff,
+}: SaleAllocation<OpenSale>): SaleStatus {
+  return getSaleStatus({
+    total: sale.total,
+    outstanding: sale.outstanding - amount - writeOff,
+  });
+}
