@@ -10,6 +10,7 @@ export const MAX_NOTE_LENGTH = 200;
 export const MAX_BUYER_PRICE_COUNT = 24;
 export const MAX_BUSINESS_PRICE_COUNT = 500;
 export const MAX_BATCH_PRINT_COUNT = 50;
+export const MAX_IMPORT_BYTE_COUNT = 5 * 1024 * 1024;
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 /** Timeout of a snapshot, an export or an import. */
