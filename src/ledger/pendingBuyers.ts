@@ -31,6 +31,10 @@ export function buildPendingBuyer(
   };
 }
 
+export function isBuyerUnsynced(buyer: BuyerAccount): boolean {
+  return buyer.version === 0;
+}
+
 export function applyRecordToBuyer(
   buyer: BuyerAccount,
   record: DisplayRecord,
