@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useInfiniteQuery} from '@tanstack/react-query';
+import {useInfiniteQuery, type InfiniteData, type QueryClient} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import type {ReportPage, ReportTab} from '../api/generated';
 import {
@@ -7,11 +7,13 @@ import {
   type Report,
   type ReportFilters,
 } from '../ledger/localReport';
-import type {DisplayRecord} from '../types/ledger';
+import type {DisplayRecord, LedgerRecord} from '../types/ledger';
 import {useLedger, useLedgerState} from './useLedger';
 import {useBusinessServices} from './useServices';
 
-const PAGE_ROW_COUNT = 60;
+const QUERY_KEY_PREFIX = 'report';
+// Twice a print batch, so that new sales do not push selected rows off the first page.
+const PAGE_ROW_COUNT = 100;
 
 export interface ReportQuery extends Report {
   isLoading: boolean;
@@ -28,7 +30,7 @@ export function useReport(tab: ReportTab, filters: ReportFilters): ReportQuery {
   const pendingRecords = useLedger(view => view.pendingRecords);
   const recentRecords = useLedgerState(state => state.recentRecords);
   const query = useInfiniteQuery({
-    queryKey: ['report', tab, filters],
+    queryKey: [QUERY_KEY_PREFIX, tab, filters],
     async queryFn({pageParam: cursor, signal}) {
       const {data} = await api.getReport({
         path: {tab},
@@ -76,6 +78,15 @@ export function useReport(tab: ReportTab, filters: ReportFilters): ReportQuery {
     },
     reload: () => query.refetch(),
   };
+}
+
+/** Returns the rows of every report in the query cache, latest version first. */
+export function listLoadedRecords(queryClient: QueryClient): LedgerRecord[] {
+  return queryClient
+    .getQueriesData<InfiniteData<ReportPage>>({queryKey: [QUERY_KEY_PREFIX]})
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap(page => page.rows)
+    .sort((left, right) => right.version - left.version);
 }
 
 function filterUnreportedRecords(

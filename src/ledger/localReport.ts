@@ -45,6 +45,14 @@ export function addLocalRecords(
   return {rows, totals};
 }
 
+/** Returns `sale` as it will be once the repayments among `localRecords` are posted. */
+export function applyLocalRepayments(
+  sale: DisplaySale,
+  localRecords: readonly DisplayRecord[],
+): DisplaySale {
+  return applyCoverage(sale, sumAllocationsBySaleId(localRecords).get(sale.id));
+}
+
 interface Coverage {
   amount: number;
   writeOff: number;

@@ -2,11 +2,10 @@ import {FlashList} from '@shopify/flash-list';
 import {useState, type JSX} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors} from '../../constants/colors';
-import {RecordRow, RecordTableHeader, type RecordColumns} from './RecordRow';
+import {selectRecordColumns} from './recordColumns';
+import {RecordRow} from './RecordRow';
 import type {RecordListItem} from './recordRowData';
-
-const MIN_TABLE_WIDTH = 700;
-const MIN_CLERK_COLUMN_WIDTH = 1000;
+import {RecordTableHeader} from './RecordTableHeader';
 
 export interface RecordSelection {
   checkedIds: ReadonlySet<string>;
@@ -37,12 +36,7 @@ export function RecordList({
 }: RecordListProps): JSX.Element {
   const [width, setWidth] = useState(0);
   const [isAtTop, setIsAtTop] = useState(true);
-  const columns: RecordColumns = {
-    isTable: width >= MIN_TABLE_WIDTH,
-    hasBuyer,
-    hasClerk: hasBuyer && width >= MIN_CLERK_COLUMN_WIDTH,
-    hasOutstanding,
-  };
+  const columns = selectRecordColumns(width, {hasBuyer, hasOutstanding});
   return (
     <View
       style={styles.container}

@@ -1,5 +1,6 @@
 import type {JSX} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ButtonProps} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Notice} from '../../components/Notice';
 import {Skeleton} from '../../components/Skeleton';
@@ -16,6 +17,9 @@ interface ReportListProps extends Pick<
   report: ReportQuery;
   emptyTitle: string;
   emptyMessage?: string;
+  emptyActions?: ButtonProps[];
+  /** Replaces the default text of the offline banner. */
+  offlineMessage?: string;
 }
 
 /** The rows of `useReport`, with paging and the loading, empty, error and offline states. */
@@ -23,6 +27,8 @@ export function ReportList({
   report,
   emptyTitle,
   emptyMessage,
+  emptyActions,
+  offlineMessage,
   ...listProps
 }: ReportListProps): JSX.Element {
   const {t} = useTranslation();
@@ -38,7 +44,7 @@ export function ReportList({
           isBanner
           tone="warning"
           icon="cloud-off-outline"
-          message={t('common.offlineNotice')}
+          message={offlineMessage ?? t('common.offlineNotice')}
         />
       )}
       {hasContent && isOnline && errorMessage !== undefined && (
@@ -60,6 +66,7 @@ export function ReportList({
               icon="text-box-search-outline"
               title={emptyTitle}
               message={emptyMessage}
+actions={emptyActions}
             />
           ) : (
             <QueryFallback error={report.error} onRetry={report.reload} />

@@ -1,6 +1,47 @@
-import type {JSX} from 'react';
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useState, type JSX} from 'react';
+import {useTranslation} from 'react-i18next';
+import {renderTopTabBar} from '../../components/TopTabBar';
+import {colors} from '../../constants/colors';
+import type {DateSelection} from '../../utils/dateRanges';
 import {BusinessScreen} from '../common/BusinessScreen';
+import {EMPTY_CRITERIA, LIST_TABS, type ListTab} from './reportCriteria';
+import {ReportPane} from './ReportPane';
+
+type ReportTabsParamList = Record<ListTab | 'dailySummary', undefined>;
+
+const Tabs = createBottomTabNavigator<ReportTabsParamList>();
 
 export function ReportsScreen(): JSX.Element {
-  return <BusinessScreen title="Reports">{null}</BusinessScreen>;
+  const {t} = useTranslation();
+  const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
+  const [dates, setDates] = useState<DateSelection>('today');
+  // Unpaid Sales has its own range, so that choosing a day elsewhere hides no old debt.
+  const [unpaidDates, setUnpaidDates] = useState<DateSelection>('all');
+  return (
+    <BusinessScreen title={t('common.sections.reports')}>
+      <Tabs.Navigator
+        tabBar={renderTopTabBar}
+        backBehavior="none"
+        screenOptions={{
+          headerShown: false,
+          tabBarPosition: 'top',
+          sceneStyle: {backgroundColor: colors.background},
+        }}>
+        {LIST_TABS.map(tab => (
+          <Tabs.Screen key={tab} name={tab} options={{title: t(`reports.tabs.${tab}`)}}>
+            {() => (
+              <ReportPane
+                tab={tab}
+                dates={tab === 'unpaid' ? unpaidDates : dates}
+                criteria={criteria}
+                onDatesChange={tab === 'unpaid' ? setUnpaidDates : setDates}
+                onCriteriaChange={setCriteria}
+              />
+            )}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </BusinessScreen>
+  );
 }
