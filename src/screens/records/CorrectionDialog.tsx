@@ -1,17 +1,24 @@
-import type {JSX} from 'react';
+import {useState, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dialog} from '../../components/Dialog';
 import {Notice} from '../../components/Notice';
-import {TextField} from '../../components/TextField';
 import {showToast} from '../../components/Toast';
 import {MAX_NOTE_LENGTH} from '../../constants/limits';
+import {useLedger} from '../../hooks/useLedger';
 import {useOnlineWrite} from '../../hooks/useOnlineWrite';
 import {useAppServices} from '../../hooks/useServices';
 import {useTextField} from '../../hooks/useTextField';
+import {calculateCorrectionEffects} from '../../ledger/balanceEffects';
+import {findEffectBlocker} from '../../ledger/blockers';
 import {postCorrection} from '../../services/postCorrection';
 import type {Correction} from '../../types/corrections';
 import type {RecordInput} from '../../types/queue';
 import {formatReceiptNo} from '../../utils/recordText';
+import {BalanceEffectCard} from './BalanceEffectCard';
+import {BlockerNotice, getErrorBlocker} from './BlockerNotice';
+import {ReasonField} from './ReasonField';
+
+const REASON_KEYS = ['amount', 'details'] as const;
 
 interface CorrectionDialogProps {
   correction: Correction;
@@ -34,6 +41,9 @@ export function CorrectionDialog({
   const {t} = useTranslation();
   const {deviceId} = useAppServices();
   const isEdit = correction.kind === 'edit';
+  const buyers = useLedger(view => view.buyers);
+  // Calculated once, because the correction itself changes the ledger before the dialog closes.
+  const [effects] = useState(() => calculateCorrectionEffects(correction, input, buyers));
   const reason = useTextField('', {
     maxLength: MAX_NOTE_LENGTH,
     isRequired: isEdit,
@@ -49,6 +59,16 @@ export function CorrectionDialog({
       onSaved(id);
     },
   });
+
+  const blocker = findEffectBlocker(effects) ?? getErrorBlocker(write.error, isEdit ? correction.record.buyerId : null);
+  if (blocker) {
+    const title = isEdit ? t('records.blocked.edit', {receiptNo: formatReceiptNo(correction.record)}) : t('records.blocked.review');
+    return (
+      <Dialog title={title} onClose={onClose}>
+        <BlockerNotice blocker={blocker} onNavigate={onClose} />
+      </Dialog>
+    );
+  }
   const confirmLabel = t(
     isEdit
       ? 'records.correction.confirmEdit'
@@ -80,12 +100,9 @@ export function CorrectionDialog({
         },
       ]}>
       {notice !== undefined && <Notice tone="warning" message={notice} />}
+      {effects.map(effect => <BalanceEffectCard key={effect.buyer.id} {...effect} />)}
       {isEdit && (
-        <TextField
-          label={t('terms.reason')}
-          editable={!write.isLocked}
-          {...reason.inputProps}
-        />
+        <ReasonField field={reason} suggestions={REASON_KEYS.map(key => t(`records.correction.reasons.${key}`))} isLocked={write.isLocked} />
       )}
     </Dialog>
   );
