@@ -25,22 +25,40 @@ export function useRecordDetail(recordId: string): RecordDetail {
   const recentRecords = useLedgerState(state => state.recentRecords);
   const isInReview = useLedgerState(
     ({view, entries}) =>
-      view?.pendingReviewItems.has(recordId) || entries.some(({id, state}) => id === recordId && state === 'rejected'),
+      view?.pendingReviewItems.has(recordId) ||
+      entries.some(({id, state}) => id === recordId && state === 'rejected'),
   );
   const localRecord = useMemo(
-    () => [...pendingRecords, ...listLoadedRecords(queryClient), ...recentRecords].find(({id}) => id === recordId),
+    () =>
+      [
+        ...pendingRecords,
+        ...listLoadedRecords(queryClient),
+        ...recentRecords,
+      ].find(({id}) => id === recordId),
     [pendingRecords, queryClient, recentRecords, recordId],
   );
-  const query = useHistoryQuery(['record', recordId], api => api.getRecord({path: {recordId}}), {
-    enabled: !isInReview && localRecord?.receiptNo !== null,
-  });
+  const query = useHistoryQuery(
+    ['record', recordId],
+    api => api.getRecord({path: {recordId}}),
+    {
+      enabled: !isInReview && localRecord?.receiptNo !== null,
+    },
+  );
 
   const record = query.data ?? localRecord;
-  const unsyncedRecords = pendingRecords.filter(({receiptNo}) => receiptNo === null);
-  const linkedRecords = query.data?.type === 'sale' ? query.data.linkedRecords : [];
+  const unsyncedRecords = pendingRecords.filter(
+    ({receiptNo}) => receiptNo === null,
+  );
+  const linkedRecords =
+    query.data?.type === 'sale' ? query.data.linkedRecords : [];
   return {
-    record: record?.type === 'sale' ? applyLocalRepayments(record, unsyncedRecords) : record,
-    links: record ? listRecordLinks(record, linkedRecords, unsyncedRecords) : [],
+    record:
+      record?.type === 'sale'
+        ? applyLocalRepayments(record, unsyncedRecords)
+        : record,
+    links: record
+      ? listRecordLinks(record, linkedRecords, unsyncedRecords)
+      : [],
     isInReview,
     query,
   };

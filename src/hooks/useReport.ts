@@ -1,5 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useInfiniteQuery, type InfiniteData, type QueryClient} from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import type {ReportPage, ReportTab} from '../api/generated';
 import {

@@ -17,8 +17,13 @@ export interface BalanceEffect extends BalanceChanges {
 const NO_CHANGES: BalanceChanges = {debtChange: 0, depositChange: 0};
 
 /** Returns one effect per buyer: two if an edit moves the record, none for a walk-in sale. */
-export function calculateCorrectionEffects(correction: Correction, input: RecordInput, buyers: LedgerRows['buyers']): BalanceEffect[] {
-  const originalBuyerId = correction.kind === 'edit' ? correction.record.buyerId : null;
+export function calculateCorrectionEffects(
+  correction: Correction,
+  input: RecordInput,
+  buyers: LedgerRows['buyers'],
+): BalanceEffect[] {
+  const originalBuyerId =
+    correction.kind === 'edit' ? correction.record.buyerId : null;
   const buyerIds = new Set([originalBuyerId, input.request.buyerId]);
   return [...buyerIds].flatMap(buyerId => {
     const buyer = buyerId ? buyers.get(buyerId) : undefined;
@@ -26,25 +31,43 @@ export function calculateCorrectionEffects(correction: Correction, input: Record
   });
 }
 
-function calculateBuyerEffect(buyer: BuyerAccount, correction: Correction, input: RecordInput): BalanceEffect {
+function calculateBuyerEffect(
+  buyer: BuyerAccount,
+  correction: Correction,
+  input: RecordInput,
+): BalanceEffect {
   const afterVoid = getBuyerBeforeCorrection(buyer, correction);
-  const changes = input.request.buyerId === buyer.id ? calculateInputChanges(input, afterVoid) : NO_CHANGES;
+  const changes =
+    input.request.buyerId === buyer.id
+      ? calculateInputChanges(input, afterVoid)
+      : NO_CHANGES;
   return {
     buyer,
     debtChange: afterVoid.debtBalance - buyer.debtBalance + changes.debtChange,
-    depositChange: afterVoid.depositBalance - buyer.depositBalance + changes.depositChange,
+    depositChange:
+      afterVoid.depositBalance - buyer.depositBalance + changes.depositChange,
   };
 }
 
-function calculateInputChanges(input: RecordInput, buyer: BuyerAccount): BalanceChanges {
+function calculateInputChanges(
+  input: RecordInput,
+  buyer: BuyerAccount,
+): BalanceChanges {
   switch (input.type) {
     case 'sale': {
       const {total, paidNow, depositUsed} = input.request;
-      return {debtChange: total - paidNow - depositUsed, depositChange: -depositUsed};
+      return {
+        debtChange: total - paidNow - depositUsed,
+        depositChange: -depositUsed,
+      };
     }
     case 'repayment': {
       const {received, method, maxWriteOff = 0} = input.request;
-      const {writeOff, excessAmount} = allocateRepayment(buyer.openSales, received, maxWriteOff);
+      const {writeOff, excessAmount} = allocateRepayment(
+        buyer.openSales,
+        received,
+        maxWriteOff,
+      );
       return {
         debtChange: excessAmount - received - writeOff,
         depositChange: excessAmount - (method === 'deposit' ? received : 0),

@@ -36,7 +36,15 @@ export function listRecordLinks(
       }));
     case 'credit_note':
       return [
-        {id: record.saleId, type: 'sale', receiptNo: record.saleReceiptNo, provisionalNo: null, amount: record.amount, writeOff: 0, voided: false},
+        {
+          id: record.saleId,
+          type: 'sale',
+          receiptNo: record.saleReceiptNo,
+          provisionalNo: null,
+          amount: record.amount,
+          writeOff: 0,
+          voided: false,
+        },
       ];
     default:
       return [];
@@ -50,5 +58,14 @@ function listLinksToSale(record: DisplayRecord, saleId: string): RecordLink[] {
   const {id, type, receiptNo, provisionalNo, createdAt, voided} = record;
   return record.allocations
     .filter(allocation => allocation.saleId === saleId)
-    .map(({amount, writeOff}) => ({id, type, receiptNo, provisionalNo, createdAt, amount, writeOff, voided}));
+    .map(({amount, writeOff}) => ({
+      id,
+      type,
+      receiptNo,
+      provisionalNo,
+      createdAt,
+      amount,
+      writeOff,
+      voided,
+    }));
 }

@@ -17,6 +17,8 @@ export const storageKeys = {
   printJobsPrefix: (scope: StorageScope) =>
     `printJob:${scope.userId}:${scope.businessId}:`,
   userPrintJobsPrefix: (userId: string) => `printJob:${userId}:`,
+  countedCash: (businessId: string, date: string) =>
+    `countedCash:${businessId}:${date}`,
   ledgerPrefix: (scope: StorageScope) =>
     `ledger:${scope.userId}:${scope.businessId}:`,
   userLedgersPrefix: (userId: string) => `ledger:${userId}:`,

@@ -11,7 +11,11 @@ import {formatMoney} from '../../ledger/money';
 import {formatDateTime} from '../../utils/dates';
 import {formatReceiptNo} from '../../utils/recordText';
 import {columnStyles, type RecordColumns} from './recordColumns';
-import {getRecordRowData, type RecordListItem, type RecordRowData} from './recordRowData';
+import {
+  getRecordRowData,
+  type RecordListItem,
+  type RecordRowData,
+} from './recordRowData';
 
 const AMOUNT_FIT_LENGTH = 11;
 
@@ -19,7 +23,10 @@ interface RecordCellsProps extends RecordColumns {
   item: RecordListItem;
 }
 
-export function StackedRecordCells({item, hasBuyer}: RecordCellsProps): JSX.Element {
+export function StackedRecordCells({
+  item,
+  hasBuyer,
+}: RecordCellsProps): JSX.Element {
   const {t} = useTranslation();
   const row = getRecordRowData(item, t);
   const buyerName = useBuyerName(row.buyerId);
@@ -30,8 +37,12 @@ export function StackedRecordCells({item, hasBuyer}: RecordCellsProps): JSX.Elem
           {hasBuyer ? buyerName : row.description}
         </Text>
         <View style={styles.captions}>
-          <Text variant="caption" color="textMuted">{formatReceiptNo(item)}</Text>
-          <Text variant="caption" color="textMuted">{formatDateTime(item.createdAt)}</Text>
+          <Text variant="caption" color="textMuted">
+            {formatReceiptNo(item)}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {formatDateTime(item.createdAt)}
+          </Text>
         </View>
         {row.status === 'partial' && (
           <Text variant="caption" color="danger">
@@ -47,7 +58,12 @@ export function StackedRecordCells({item, hasBuyer}: RecordCellsProps): JSX.Elem
   );
 }
 
-export function TableRecordCells({item, hasBuyer, hasClerk, hasOutstanding}: RecordCellsProps): JSX.Element {
+export function TableRecordCells({
+  item,
+  hasBuyer,
+  hasClerk,
+  hasOutstanding,
+}: RecordCellsProps): JSX.Element {
   const {t} = useTranslation();
   const row = getRecordRowData(item, t);
   const buyerName = useBuyerName(row.buyerId);
@@ -55,16 +71,26 @@ export function TableRecordCells({item, hasBuyer, hasClerk, hasOutstanding}: Rec
   return (
     <>
       <View style={columnStyles.receipt}>
-        <Text variant={hasBuyer ? 'body' : 'bodyBold'}>{formatReceiptNo(item)}</Text>
-        <Text variant="caption" color="textMuted">{formatDateTime(item.createdAt)}</Text>
+        <Text variant={hasBuyer ? 'body' : 'bodyBold'}>
+          {formatReceiptNo(item)}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {formatDateTime(item.createdAt)}
+        </Text>
       </View>
       <View style={[columnStyles.flexible, hasClerk && styles.sideBySide]}>
         {hasBuyer && (
-          <Text variant="rowTitle" numberOfLines={1} style={hasClerk && columnStyles.buyer}>
+          <Text
+            variant="rowTitle"
+            numberOfLines={1}
+            style={hasClerk && columnStyles.buyer}>
             {buyerName}
           </Text>
         )}
-        <Text color={hasBuyer ? 'textMuted' : 'text'} numberOfLines={hasBuyer ? 1 : 2} style={hasClerk && columnStyles.flexible}>
+        <Text
+          color={hasBuyer ? 'textMuted' : 'text'}
+          numberOfLines={hasBuyer ? 1 : 2}
+          style={hasClerk && columnStyles.flexible}>
           {row.description}
         </Text>
       </View>
@@ -79,7 +105,12 @@ export function TableRecordCells({item, hasBuyer, hasClerk, hasOutstanding}: Rec
       {hasOutstanding && (
         <View style={columnStyles.amount}>
           {row.outstanding > 0 ? (
-            <Amount fen={row.outstanding} hasSymbol={false} color="danger" fitLength={AMOUNT_FIT_LENGTH} />
+            <Amount
+              fen={row.outstanding}
+              hasSymbol={false}
+              color="danger"
+              fitLength={AMOUNT_FIT_LENGTH}
+            />
           ) : (
             <Text color="textMuted">—</Text>
           )}
@@ -95,7 +126,13 @@ export function TableRecordCells({item, hasBuyer, hasClerk, hasOutstanding}: Rec
 function RecordAmount({amount, status}: RecordRowData): JSX.Element {
   const isVoid = status === 'void';
   return (
-    <Amount fen={amount} hasSymbol={false} fitLength={AMOUNT_FIT_LENGTH} color={isVoid ? 'textMuted' : 'text'} style={isVoid && styles.voidAmount} />
+    <Amount
+      fen={amount}
+      hasSymbol={false}
+      fitLength={AMOUNT_FIT_LENGTH}
+      color={isVoid ? 'textMuted' : 'text'}
+      style={isVoid && styles.voidAmount}
+    />
   );
 }
 

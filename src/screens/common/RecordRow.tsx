@@ -19,7 +19,12 @@ interface RecordRowProps extends RecordColumns {
 }
 
 /** One record in a list. Tapping it opens Record Detail. */
-export const RecordRow = memo(function RecordRowView({item, isChecked = false, onToggle, ...columns}: RecordRowProps): JSX.Element {
+export const RecordRow = memo(function RecordRowView({
+  item,
+  isChecked = false,
+  onToggle,
+  ...columns
+}: RecordRowProps): JSX.Element {
   const navigation = useNavigation<SectionNavigation>();
   const Cells = columns.isTable ? TableRecordCells : StackedRecordCells;
   return (
@@ -57,7 +62,11 @@ const styles = StyleSheet.create({
   },
   checkedRow: {backgroundColor: colors.accentTint},
   pressed: {backgroundColor: colors.brandTint},
-  checkbox: {width: CHECKBOX_WIDTH, alignItems: 'center', justifyContent: 'center'},
+  checkbox: {
+    width: CHECKBOX_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   indented: {paddingLeft: spacing.lg},
   cells: {
     flex: 1,

@@ -4,13 +4,22 @@ import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {Text} from '../../components/Text';
 import {colors} from '../../constants/colors';
 import {spacing} from '../../constants/spacing';
-import {CHECKBOX_WIDTH, columnStyles, type RecordColumns} from './recordColumns';
+import {
+  CHECKBOX_WIDTH,
+  columnStyles,
+  type RecordColumns,
+} from './recordColumns';
 
 interface RecordTableHeaderProps extends RecordColumns {
   hasCheckbox: boolean;
 }
 
-export function RecordTableHeader({hasCheckbox, hasBuyer, hasClerk, hasOutstanding}: RecordTableHeaderProps): JSX.Element {
+export function RecordTableHeader({
+  hasCheckbox,
+  hasBuyer,
+  hasClerk,
+  hasOutstanding,
+}: RecordTableHeaderProps): JSX.Element {
   const {t} = useTranslation();
   const buyerStyle = hasClerk ? columnStyles.buyer : columnStyles.flexible;
   const hasDetails = hasClerk || !hasBuyer;
@@ -21,7 +30,8 @@ export function RecordTableHeader({hasCheckbox, hasBuyer, hasClerk, hasOutstandi
       {hasDetails && renderTitle(t('terms.details'), columnStyles.flexible)}
       {hasClerk && renderTitle(t('terms.clerk'), columnStyles.clerk)}
       {renderTitle(t('terms.amount'), columnStyles.amount)}
-      {hasOutstanding && renderTitle(t('terms.outstanding'), columnStyles.amount)}
+      {hasOutstanding &&
+        renderTitle(t('terms.outstanding'), columnStyles.amount)}
       {renderTitle(t('terms.status'), columnStyles.status)}
     </View>
   );
@@ -30,7 +40,9 @@ export function RecordTableHeader({hasCheckbox, hasBuyer, hasClerk, hasOutstandi
 function renderTitle(title: string, style: ViewStyle): JSX.Element {
   return (
     <View style={style}>
-      <Text variant="caption" color="textMuted">{title}</Text>
+      <Text variant="caption" color="textMuted">
+        {title}
+      </Text>
     </View>
   );
 }

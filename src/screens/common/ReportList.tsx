@@ -1,14 +1,12 @@
 import type {JSX} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {Notice} from '../../components/Notice';
 import {Skeleton} from '../../components/Skeleton';
-import {useErrorMessage} from '../../hooks/useErrorMessage';
 import type {ReportQuery} from '../../hooks/useReport';
 import {useIsOnline} from '../../hooks/useSyncStatus';
 import {QueryFallback} from './QueryFallback';
 import {RecordList, type RecordListProps} from './RecordList';
+import {StaleDataBanner} from './StaleDataBanner';
 
 interface ReportListProps extends Pick<
   RecordListProps,
@@ -31,28 +29,17 @@ export function ReportList({
   offlineMessage,
   ...listProps
 }: ReportListProps): JSX.Element {
-  const {t} = useTranslation();
   const isOnline = useIsOnline();
-  const errorMessage = useErrorMessage(report.error);
   const hasContent = report.totals !== null || report.rows.length > 0;
   const isLoadingMore =
-    isOnline && !errorMessage && (report.hasNextPage || report.isLoading);
+    isOnline && !report.error && (report.hasNextPage || report.isLoading);
   return (
     <>
-      {hasContent && !isOnline && (
-        <Notice
-          isBanner
-          tone="warning"
-          icon="cloud-off-outline"
-          message={offlineMessage ?? t('common.offlineNotice')}
-        />
-      )}
-      {hasContent && isOnline && errorMessage !== undefined && (
-        <Notice
-          isBanner
-          tone="danger"
-          message={errorMessage}
-          action={{label: t('common.retry'), onPress: report.reload}}
+      {hasContent && (
+        <StaleDataBanner
+          error={report.error}
+          offlineMessage={offlineMessage}
+          onRetry={report.reload}
         />
       )}
       <RecordList
@@ -66,7 +53,7 @@ export function ReportList({
               icon="text-box-search-outline"
               title={emptyTitle}
               message={emptyMessage}
-actions={emptyActions}
+              actions={emptyActions}
             />
           ) : (
             <QueryFallback error={report.error} onRetry={report.reload} />

@@ -8,13 +8,27 @@ import {radii, spacing} from '../../constants/spacing';
 import type {BalanceEffect} from '../../ledger/balanceEffects';
 import {formatMoney, formatYuan} from '../../ledger/money';
 
-export function BalanceEffectCard({buyer, debtChange, depositChange}: BalanceEffect): JSX.Element {
+export function BalanceEffectCard({
+  buyer,
+  debtChange,
+  depositChange,
+}: BalanceEffect): JSX.Element {
   const {t} = useTranslation();
   return (
     <View role="group" aria-label={buyer.name} style={styles.card}>
-      <Text variant="bodyBold" color="brand" numberOfLines={1}>{buyer.name}</Text>
-      <ChangeRow label={t('terms.debt')} balance={buyer.debtBalance} change={debtChange} />
-      <ChangeRow label={t('terms.deposit')} balance={buyer.depositBalance} change={depositChange} />
+      <Text variant="bodyBold" color="brand" numberOfLines={1}>
+        {buyer.name}
+      </Text>
+      <ChangeRow
+        label={t('terms.debt')}
+        balance={buyer.debtBalance}
+        change={debtChange}
+      />
+      <ChangeRow
+        label={t('terms.deposit')}
+        balance={buyer.depositBalance}
+        change={depositChange}
+      />
     </View>
   );
 }
@@ -43,7 +57,12 @@ function ChangeRow({label, balance, change}: ChangeRowProps): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 6, padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.brandTint},
+  card: {
+    gap: 6,
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.brandTint,
+  },
   figures: {
     flex: 1,
     flexDirection: 'row',

@@ -1,4 +1,8 @@
-import {StackActions, useNavigation, type StackActionType} from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  type StackActionType,
+} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
 import type {JSX} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -21,12 +25,18 @@ interface BlockerNoticeProps {
   onNavigate(): void;
 }
 
-export function getErrorBlocker(error: unknown, buyerId: string | null): Blocker | undefined {
+export function getErrorBlocker(
+  error: unknown,
+  buyerId: string | null,
+): Blocker | undefined {
   return error instanceof ApiError ? parseBlocker(error, buyerId) : undefined;
 }
 
 /** The cause of a refused change, with links to what blocks it. */
-export function BlockerNotice({blocker, onNavigate}: BlockerNoticeProps): JSX.Element {
+export function BlockerNotice({
+  blocker,
+  onNavigate,
+}: BlockerNoticeProps): JSX.Element {
   const {t} = useTranslation();
   // Inside a sheet this is the root navigation object, which has `dispatch` but no `push`.
   const navigation = useNavigation();
@@ -54,13 +64,27 @@ export function BlockerNotice({blocker, onNavigate}: BlockerNoticeProps): JSX.El
 function listBlockerLinks(blocker: Blocker, t: TFunction): BlockerLink[] {
   switch (blocker.code) {
     case 'truckload_settled':
-      return [{title: t('records.blocked.openTruckload'), action: StackActions.push('TruckloadDetail', {truckloadId: blocker.truckloadId})}];
+      return [
+        {
+          title: t('records.blocked.openTruckload'),
+          action: StackActions.push('TruckloadDetail', {
+            truckloadId: blocker.truckloadId,
+          }),
+        },
+      ];
     case 'negative_deposit_balance':
-      return [{title: t('records.blocked.openBuyer'), action: StackActions.push('BuyerDetail', {buyerId: blocker.buyerId})}];
+      return [
+        {
+          title: t('records.blocked.openBuyer'),
+          action: StackActions.push('BuyerDetail', {buyerId: blocker.buyerId}),
+        },
+      ];
     default:
-      return blocker.records.map(({id, type, receiptNo, provisionalNo = null}) => ({
-        title: `${t(`terms.recordType.${type}`)} ${formatReceiptNo({receiptNo, provisionalNo})}`,
-        action: StackActions.push('RecordDetail', {recordId: id}),
-      }));
+      return blocker.records.map(
+        ({id, type, receiptNo, provisionalNo = null}) => ({
+          title: `${t(`terms.recordType.${type}`)} ${formatReceiptNo({receiptNo, provisionalNo})}`,
+          action: StackActions.push('RecordDetail', {recordId: id}),
+        }),
+      );
   }
 }

@@ -43,7 +43,9 @@ export function CorrectionDialog({
   const isEdit = correction.kind === 'edit';
   const buyers = useLedger(view => view.buyers);
   // Calculated once, because the correction itself changes the ledger before the dialog closes.
-  const [effects] = useState(() => calculateCorrectionEffects(correction, input, buyers));
+  const [effects] = useState(() =>
+    calculateCorrectionEffects(correction, input, buyers),
+  );
   const reason = useTextField('', {
     maxLength: MAX_NOTE_LENGTH,
     isRequired: isEdit,
@@ -60,9 +62,15 @@ export function CorrectionDialog({
     },
   });
 
-  const blocker = findEffectBlocker(effects) ?? getErrorBlocker(write.error, isEdit ? correction.record.buyerId : null);
+  const blocker =
+    findEffectBlocker(effects) ??
+    getErrorBlocker(write.error, isEdit ? correction.record.buyerId : null);
   if (blocker) {
-    const title = isEdit ? t('records.blocked.edit', {receiptNo: formatReceiptNo(correction.record)}) : t('records.blocked.review');
+    const title = isEdit
+      ? t('records.blocked.edit', {
+          receiptNo: formatReceiptNo(correction.record),
+        })
+      : t('records.blocked.review');
     return (
       <Dialog title={title} onClose={onClose}>
         <BlockerNotice blocker={blocker} onNavigate={onClose} />
@@ -100,9 +108,17 @@ export function CorrectionDialog({
         },
       ]}>
       {notice !== undefined && <Notice tone="warning" message={notice} />}
-      {effects.map(effect => <BalanceEffectCard key={effect.buyer.id} {...effect} />)}
+      {effects.map(effect => (
+        <BalanceEffectCard key={effect.buyer.id} {...effect} />
+      ))}
       {isEdit && (
-        <ReasonField field={reason} suggestions={REASON_KEYS.map(key => t(`records.correction.reasons.${key}`))} isLocked={write.isLocked} />
+        <ReasonField
+          field={reason}
+          suggestions={REASON_KEYS.map(key =>
+            t(`records.correction.reasons.${key}`),
+          )}
+          isLocked={write.isLocked}
+        />
       )}
     </Dialog>
   );

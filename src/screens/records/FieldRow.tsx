@@ -15,19 +15,44 @@ interface FieldRowProps {
   editAction?: ButtonProps;
 }
 
-export function FieldRow({label, value, onPress, editAction}: FieldRowProps): JSX.Element {
+export function FieldRow({
+  label,
+  value,
+  onPress,
+  editAction,
+}: FieldRowProps): JSX.Element {
   return (
-    <View role="group" aria-label={label} style={[styles.row, editAction && styles.editableRow]}>
-      <Text color="textMuted" style={styles.label}>{label}</Text>
+    <View
+      role="group"
+      aria-label={label}
+      style={[styles.row, editAction && styles.editableRow]}>
+      <Text color="textMuted" style={styles.label}>
+        {label}
+      </Text>
       {onPress ? (
         <Touchable onPress={onPress} style={styles.link}>
-          <Text variant="bodyBold" color="brand" align="right" style={styles.value}>{value}</Text>
+          <Text
+            variant="bodyBold"
+            color="brand"
+            align="right"
+            style={styles.value}>
+            {value}
+          </Text>
           <Icon name="chevron-right" size={20} color="brand" />
         </Touchable>
       ) : (
-        <Text align="right" style={styles.value}>{value}</Text>
+        <Text align="right" style={styles.value}>
+          {value}
+        </Text>
       )}
-      {editAction && <Button icon="pencil-outline" isIconOnly variant="plain" {...editAction} />}
+      {editAction && (
+        <Button
+          icon="pencil-outline"
+          isIconOnly
+          variant="plain"
+          {...editAction}
+        />
+      )}
     </View>
   );
 }
@@ -44,6 +69,11 @@ const styles = StyleSheet.create({
   },
   editableRow: {paddingRight: spacing.xs},
   label: {maxWidth: '55%', marginRight: spacing.lg},
-  link: {flex: 1, minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center'},
+  link: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   value: {flex: 1, paddingVertical: spacing.sm},
 });

@@ -17,9 +17,16 @@ interface NoteDialogProps {
 export function NoteDialog({record, onClose}: NoteDialogProps): JSX.Element {
   const {t} = useTranslation();
   const {deviceId} = useAppServices();
-  const note = useTextField(record.note ?? '', {maxLength: MAX_NOTE_LENGTH, isMultiline: true});
+  const note = useTextField(record.note ?? '', {
+    maxLength: MAX_NOTE_LENGTH,
+    isMultiline: true,
+  });
   const write = useOnlineWrite({
-    send: api => api.updateRecord({path: {recordId: record.id}, body: {note: note.value || null, deviceId}}),
+    send: api =>
+      api.updateRecord({
+        path: {recordId: record.id},
+        body: {note: note.value || null, deviceId},
+      }),
     onSuccess() {
       showToast(t('records.fields.noteChanged'));
       onClose();
@@ -31,8 +38,19 @@ export function NoteDialog({record, onClose}: NoteDialogProps): JSX.Element {
       error={write.errorMessage}
       isLocked={write.isPending}
       onClose={onClose}
-      actions={[{label: t('common.save'), isLoading: write.isPending, onPress: () => note.validate() && write.submit()}]}>
-      <TextField label={t('terms.note')} autoFocus editable={!write.isLocked} {...note.inputProps} />
+      actions={[
+        {
+          label: t('common.save'),
+          isLoading: write.isPending,
+          onPress: () => note.validate() && write.submit(),
+        },
+      ]}>
+      <TextField
+        label={t('terms.note')}
+        autoFocus
+        editable={!write.isLocked}
+        {...note.inputProps}
+      />
     </Dialog>
   );
 }

@@ -12,23 +12,47 @@ interface PaymentEditSheetProps {
 }
 
 /** The normal form of `record`, prefilled. Saving shows the replacement. */
-export function PaymentEditSheet({record, onClose}: PaymentEditSheetProps): JSX.Element {
+export function PaymentEditSheet({
+  record,
+  onClose,
+}: PaymentEditSheetProps): JSX.Element {
   const navigation = useNavigation<SectionNavigation>();
   const [clientId] = useState(generateClientId);
   const {buyerId, note} = record;
-
-  function handleSaved(recordId: string): void {
-    onClose();
-    navigation.setParams({recordId});
-  }
-
-  const sheetProps = {buyerId, onSaved: handleSaved, onClose};
+  const sheetProps = {
+    buyerId,
+    onSaved: (recordId: string) => navigation.setParams({recordId}),
+    onClose,
+  };
   if (record.type === 'repayment') {
     const {received, method, writeOff} = record;
-    const request = {clientId, buyerId, note, received, method, maxWriteOff: writeOff};
-    return <RepaySheet {...sheetProps} correction={{kind: 'edit', record, request}} />;
+    const request = {
+      clientId,
+      buyerId,
+      note,
+      received,
+      method,
+      maxWriteOff: writeOff,
+    };
+    return (
+      <RepaySheet
+        {...sheetProps}
+        correction={{kind: 'edit', record, request}}
+      />
+    );
   }
   // An opening deposit has no method, and the server ignores that of its replacement.
-  const request = {clientId, buyerId, note, amount: record.amount, method: record.method ?? 'cash'};
-  return <DepositSheet {...sheetProps} correction={{kind: 'edit', record, request}} />;
+  const request = {
+    clientId,
+    buyerId,
+    note,
+    amount: record.amount,
+    method: record.method ?? 'cash',
+  };
+  return (
+    <DepositSheet
+      {...sheetProps}
+      correction={{kind: 'edit', record, request}}
+    />
+  );
 }

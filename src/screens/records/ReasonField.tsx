@@ -12,11 +12,19 @@ interface ReasonFieldProps {
   isLocked: boolean;
 }
 
-export function ReasonField({field, suggestions, isLocked}: ReasonFieldProps): JSX.Element {
+export function ReasonField({
+  field,
+  suggestions,
+  isLocked,
+}: ReasonFieldProps): JSX.Element {
   const {t} = useTranslation();
   return (
     <View style={styles.field}>
-      <TextField label={t('terms.reason')} editable={!isLocked} {...field.inputProps} />
+      <TextField
+        label={t('terms.reason')}
+        editable={!isLocked}
+        {...field.inputProps}
+      />
       <View style={styles.suggestions}>
         {suggestions.map(suggestion => (
           <Chip

@@ -30,7 +30,11 @@ interface RecordActionsProps {
   links: RecordLink[];
 }
 
-export function RecordActions({record, postedRecord, links}: RecordActionsProps): JSX.Element {
+export function RecordActions({
+  record,
+  postedRecord,
+  links,
+}: RecordActionsProps): JSX.Element {
   const {t} = useTranslation();
   const navigation = useNavigation<SectionNavigation>();
   const {isPhone, isLandscape} = useLayout();
@@ -41,17 +45,26 @@ export function RecordActions({record, postedRecord, links}: RecordActionsProps)
   // A sheet would otherwise stay on top of the screen that a blocker's link opens.
   useFocusEffect(useCallback(() => closeAction, [closeAction]));
 
-  const editBlocker = postedRecord && findEditBlocker(postedRecord, links, ledger);
-  const isEditable = record.type !== 'credit_note' && record.type !== 'deposit_refund';
-  const isFullyCredited = record.type === 'sale' && getMaxCreditAmount(record) === 0;
+  const editBlocker =
+    postedRecord && findEditBlocker(postedRecord, links, ledger);
+  const isEditable =
+    record.type !== 'credit_note' && record.type !== 'deposit_refund';
+  const isFullyCredited =
+    record.type === 'sale' && getMaxCreditAmount(record) === 0;
   const isDisabled = accessReason !== undefined || !postedRecord;
-  const cellStyle = [!isLandscape && styles.wideCell, isPhone && styles.phoneCell];
+  const buttonStyle = [
+    !isLandscape && styles.wideButton,
+    isPhone && styles.phoneButton,
+  ];
 
   function getDisabledReason(): string | undefined {
     if (record.receiptNo === null) {
       return t('records.actions.needsSync');
     }
-    return accessReason ?? (isFullyCredited ? t('records.actions.fullyCredited') : undefined);
+    return (
+      accessReason ??
+      (isFullyCredited ? t('records.actions.fullyCredited') : undefined)
+    );
   }
 
   function handleEdit(): void {
@@ -71,39 +84,62 @@ export function RecordActions({record, postedRecord, links}: RecordActionsProps)
     }
     if (editBlocker) {
       return (
-        <Dialog title={t('records.blocked.edit', {receiptNo: formatReceiptNo(posted)})} onClose={closeAction}>
+        <Dialog
+          title={t('records.blocked.edit', {
+            receiptNo: formatReceiptNo(posted),
+          })}
+          onClose={closeAction}>
           <BlockerNotice blocker={editBlocker} onNavigate={closeAction} />
         </Dialog>
       );
     }
-    return posted.type === 'repayment' || posted.type === 'deposit' ? <PaymentEditSheet record={posted} onClose={closeAction} /> : null;
+    return posted.type === 'repayment' || posted.type === 'deposit' ? (
+      <PaymentEditSheet record={posted} onClose={closeAction} />
+    ) : null;
   }
 
   const disabledReason = record.voided ? undefined : getDisabledReason();
   return (
     <View>
       <View style={styles.buttons}>
-        <View style={cellStyle}>
-          <ReprintButton record={record} />
-        </View>
+        <ReprintButton record={record} style={buttonStyle} />
         {!record.voided && record.type === 'sale' && (
-          <View style={cellStyle}>
-            <Button label={t('terms.recordType.credit_note')} icon="cash-refund" disabled={isDisabled || isFullyCredited} onPress={() => setOpenAction('creditNote')} />
-          </View>
+          <Button
+            label={t('terms.recordType.credit_note')}
+            icon="cash-refund"
+            disabled={isDisabled || isFullyCredited}
+            onPress={() => setOpenAction('creditNote')}
+            style={buttonStyle}
+          />
         )}
         {!record.voided && isEditable && (
-          <View style={cellStyle}>
-            <Button label={t('records.actions.edit')} icon="pencil-outline" disabled={isDisabled} onPress={handleEdit} />
-          </View>
+          <Button
+            label={t('records.actions.edit')}
+            icon="pencil-outline"
+            disabled={isDisabled}
+            onPress={handleEdit}
+            style={buttonStyle}
+          />
         )}
         {!record.voided && (
-          <View style={cellStyle}>
-            <Button label={t('records.actions.void')} icon="cancel" variant="dangerOutline" disabled={isDisabled} onPress={() => setOpenAction('void')} />
-          </View>
+          <Button
+            label={t('records.actions.void')}
+            icon="cancel"
+            variant="dangerOutline"
+            disabled={isDisabled}
+            onPress={() => setOpenAction('void')}
+            style={buttonStyle}
+          />
         )}
       </View>
       {disabledReason !== undefined && (
-        <Text variant="caption" color="textMuted" align="right" style={styles.reason}>{disabledReason}</Text>
+        <Text
+          variant="caption"
+          color="textMuted"
+          align="right"
+          style={styles.reason}>
+          {disabledReason}
+        </Text>
       )}
       {openAction && postedRecord && renderOpenAction(postedRecord)}
     </View>
@@ -111,8 +147,13 @@ export function RecordActions({record, postedRecord, links}: RecordActionsProps)
 }
 
 const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm},
-  wideCell: {flexGrow: 1},
-  phoneCell: {flexBasis: '40%'},
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  wideButton: {flexGrow: 1},
+  phoneButton: {flexBasis: '40%'},
   reason: {marginTop: spacing.xs},
 });

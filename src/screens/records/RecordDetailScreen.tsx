@@ -9,7 +9,10 @@ import {BusinessScreen} from '../common/BusinessScreen';
 import {RecordContent} from './RecordContent';
 import {RecordFallback} from './RecordFallback';
 
-export function RecordDetailScreen({route, navigation}: SectionScreenProps<'RecordDetail'>): JSX.Element {
+export function RecordDetailScreen({
+  route,
+  navigation,
+}: SectionScreenProps<'RecordDetail'>): JSX.Element {
   const {t} = useTranslation();
   const {recordId} = route.params;
   const {record, links, isInReview, query} = useRecordDetail(recordId);
@@ -22,19 +25,40 @@ export function RecordDetailScreen({route, navigation}: SectionScreenProps<'Reco
           tone="warning"
           title={t('records.inReview.title')}
           message={t('records.inReview.message')}
-          actions={[{label: t('records.inReview.open'), onPress: () => navigation.navigate('OwnerReview')}]}
+          actions={[
+            {
+              label: t('records.inReview.open'),
+              onPress: () => navigation.navigate('OwnerReview'),
+            },
+          ]}
         />
       );
     }
     if (hasErrorCode(query.error, 'not_found')) {
-      return <EmptyState icon="text-box-remove-outline" title={t('records.missingTitle')} message={t('records.missingMessage')} />;
+      return (
+        <EmptyState
+          icon="text-box-remove-outline"
+          title={t('records.missingTitle')}
+          message={t('records.missingMessage')}
+        />
+      );
     }
     return record ? (
-      <RecordContent key={recordId} record={record} links={links} query={query} />
+      <RecordContent
+        key={recordId}
+        record={record}
+        links={links}
+        query={query}
+      />
     ) : (
       <RecordFallback recordId={recordId} query={query} />
     );
   }
 
-  return <BusinessScreen title={record ? formatReceiptNo(record) : t('records.title')}>{renderBody()}</BusinessScreen>;
+  return (
+    <BusinessScreen
+      title={record ? formatReceiptNo(record) : t('records.title')}>
+      {renderBody()}
+    </BusinessScreen>
+  );
 }

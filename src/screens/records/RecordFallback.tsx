@@ -20,12 +20,18 @@ interface RecordFallbackProps {
 }
 
 /** Stands in for a record that has not loaded. Offline, an open sale has a cached summary. */
-export function RecordFallback({recordId, query}: RecordFallbackProps): JSX.Element {
+export function RecordFallback({
+  recordId,
+  query,
+}: RecordFallbackProps): JSX.Element {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const buyers = useLedger(view => view.buyers);
   const buyer = useMemo(
-    () => [...buyers.values()].find(({openSales}) => openSales.some(({id}) => id === recordId)),
+    () =>
+      [...buyers.values()].find(({openSales}) =>
+        openSales.some(({id}) => id === recordId),
+      ),
     [buyers, recordId],
   );
   const sale = buyer?.openSales.find(({id}) => id === recordId);
@@ -34,14 +40,32 @@ export function RecordFallback({recordId, query}: RecordFallbackProps): JSX.Elem
   }
   return (
     <>
-      <RecordHeader type="sale" buyerId={buyer.id} amount={sale.total} status={getSaleStatus(sale)} />
-      <Notice isBanner tone="warning" icon="cloud-off-outline" message={t('records.summaryNotice')} />
+      <RecordHeader
+        type="sale"
+        buyerId={buyer.id}
+        amount={sale.total}
+        status={getSaleStatus(sale)}
+      />
+      <Notice
+        isBanner
+        tone="warning"
+        icon="cloud-off-outline"
+        message={t('records.summaryNotice')}
+      />
       <ScrollColumn>
         <Card title={formatReceiptNo(sale)} isPadded>
-          <DetailRow label={t('records.fields.time')}>{formatDateTime(sale.createdAt)}</DetailRow>
-          <DetailRow label={t('records.lines.title')}>{describeProducts(sale, t)}</DetailRow>
-          <DetailRow label={t('terms.total')}><Amount fen={sale.total} /></DetailRow>
-          <DetailRow label={t('terms.outstanding')}><Amount fen={sale.outstanding} color="danger" /></DetailRow>
+          <DetailRow label={t('records.fields.time')}>
+            {formatDateTime(sale.createdAt)}
+          </DetailRow>
+          <DetailRow label={t('records.lines.title')}>
+            {describeProducts(sale, t)}
+          </DetailRow>
+          <DetailRow label={t('terms.total')}>
+            <Amount fen={sale.total} />
+          </DetailRow>
+          <DetailRow label={t('terms.outstanding')}>
+            <Amount fen={sale.outstanding} color="danger" />
+          </DetailRow>
         </Card>
       </ScrollColumn>
     </>

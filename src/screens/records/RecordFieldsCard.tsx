@@ -20,7 +20,10 @@ interface RecordFieldsCardProps {
   postedRecord: LedgerRecord | undefined;
 }
 
-export function RecordFieldsCard({record, postedRecord}: RecordFieldsCardProps): JSX.Element {
+export function RecordFieldsCard({
+  record,
+  postedRecord,
+}: RecordFieldsCardProps): JSX.Element {
   const {t} = useTranslation();
   const navigation = useNavigation<SectionNavigation>();
   const currentDeviceId = useAppServices().deviceId;
@@ -33,23 +36,51 @@ export function RecordFieldsCard({record, postedRecord}: RecordFieldsCardProps):
 
   function describeDevice(id: string): string {
     const deviceCode = getDeviceCode(id);
-    return id === currentDeviceId ? t('records.fields.thisDevice', {deviceCode}) : deviceCode;
+    return id === currentDeviceId
+      ? t('records.fields.thisDevice', {deviceCode})
+      : deviceCode;
   }
 
   return (
     <Card title={t('records.fields.title')}>
-      <FieldRow label={t('terms.buyer')} value={buyerName} onPress={buyerId ? () => navigation.push('BuyerDetail', {buyerId}) : undefined} />
-      {record.type === 'sale' && !record.isOpening && <TruckloadField truckloadId={record.truckloadId} editableSale={editableRecord} />}
+      <FieldRow
+        label={t('terms.buyer')}
+        value={buyerName}
+        onPress={
+          buyerId ? () => navigation.push('BuyerDetail', {buyerId}) : undefined
+        }
+      />
+      {record.type === 'sale' && !record.isOpening && (
+        <TruckloadField
+          truckloadId={record.truckloadId}
+          editableSale={editableRecord}
+        />
+      )}
       {record.type === 'credit_note' && (
         <>
           <FieldRow label={t('terms.reason')} value={record.reason} />
-          {record.truckloadId !== null && <TruckloadField truckloadId={record.truckloadId} />}
+          {record.truckloadId !== null && (
+            <TruckloadField truckloadId={record.truckloadId} />
+          )}
         </>
       )}
-      <FieldRow label={t('records.fields.time')} value={formatDateTime(record.createdAt)} />
+      <FieldRow
+        label={t('records.fields.time')}
+        value={formatDateTime(record.createdAt)}
+      />
       <FieldRow label={t('terms.clerk')} value={clerk?.displayName ?? ''} />
-      {deviceId !== null && <FieldRow label={t('records.fields.device')} value={describeDevice(deviceId)} />}
-      {provisionalNo !== null && <FieldRow label={t('records.fields.provisionalNo')} value={provisionalNo} />}
+      {deviceId !== null && (
+        <FieldRow
+          label={t('records.fields.device')}
+          value={describeDevice(deviceId)}
+        />
+      )}
+      {provisionalNo !== null && (
+        <FieldRow
+          label={t('records.fields.provisionalNo')}
+          value={provisionalNo}
+        />
+      )}
       <FieldRow
         label={t('terms.note')}
         value={record.note ?? t('records.fields.none')}
@@ -62,7 +93,9 @@ export function RecordFieldsCard({record, postedRecord}: RecordFieldsCardProps):
           }
         }
       />
-      {isEditingNote && <NoteDialog record={record} onClose={() => setIsEditingNote(false)} />}
+      {isEditingNote && (
+        <NoteDialog record={record} onClose={() => setIsEditingNote(false)} />
+      )}
     </Card>
   );
 }

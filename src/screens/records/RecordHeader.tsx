@@ -3,7 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {RecordType} from '../../api/generated';
 import {Amount} from '../../components/Amount';
-import {RecordStatusBadge, type RecordStatus} from '../../components/RecordStatusBadge';
+import {
+  RecordStatusBadge,
+  type RecordStatus,
+} from '../../components/RecordStatusBadge';
 import {Strip} from '../../components/Strip';
 import {Text} from '../../components/Text';
 import {spacing} from '../../constants/spacing';
@@ -19,7 +22,13 @@ interface RecordHeaderProps {
   children?: ReactNode;
 }
 
-export function RecordHeader({type, buyerId, amount, status, children}: RecordHeaderProps): JSX.Element {
+export function RecordHeader({
+  type,
+  buyerId,
+  amount,
+  status,
+  children,
+}: RecordHeaderProps): JSX.Element {
   const {t} = useTranslation();
   const {isLandscape} = useLayout();
   const buyerName = useBuyerName(buyerId);
@@ -31,7 +40,12 @@ export function RecordHeader({type, buyerId, amount, status, children}: RecordHe
           {t(`terms.recordType.${type}`)} · {buyerName}
         </Text>
         <View style={styles.amountRow}>
-          <Amount fen={amount} variant="amount" color={isVoid ? 'textMuted' : 'text'} style={isVoid && styles.voidAmount} />
+          <Amount
+            fen={amount}
+            variant="amount"
+            color={isVoid ? 'textMuted' : 'text'}
+            style={isVoid && styles.voidAmount}
+          />
           <View role="group" aria-label={t('terms.status')}>
             <RecordStatusBadge status={status} />
           </View>
@@ -46,6 +60,11 @@ const styles = StyleSheet.create({
   strip: {paddingVertical: spacing.md},
   stacked: {flexDirection: 'column', alignItems: 'stretch'},
   fill: {flex: 1},
-  amountRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md},
+  amountRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
   voidAmount: {textDecorationLine: 'line-through'},
 });

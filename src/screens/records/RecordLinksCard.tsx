@@ -20,9 +20,16 @@ interface RecordLinksCardProps {
   links: RecordLink[];
 }
 
-export function RecordLinksCard({recordType, links}: RecordLinksCardProps): JSX.Element | null {
+export function RecordLinksCard({
+  recordType,
+  links,
+}: RecordLinksCardProps): JSX.Element | null {
   const {t} = useTranslation();
-  if (links.length === 0 || recordType === 'deposit' || recordType === 'deposit_refund') {
+  if (
+    links.length === 0 ||
+    recordType === 'deposit' ||
+    recordType === 'deposit_refund'
+  ) {
     return null;
   }
   return (
@@ -45,7 +52,11 @@ function LinkRow({link}: {link: RecordLink}): JSX.Element {
       trailing={
         <>
           <View style={styles.amounts}>
-            <Amount fen={link.amount} hasSymbol={false} color={link.voided ? 'textMuted' : 'text'} />
+            <Amount
+              fen={link.amount}
+              hasSymbol={false}
+              color={link.voided ? 'textMuted' : 'text'}
+            />
             {link.writeOff > 0 && (
               <Text variant="caption" color="warning">
                 {t('terms.writeOff')} {formatMoney(link.writeOff)}

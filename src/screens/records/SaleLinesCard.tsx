@@ -29,7 +29,10 @@ export function SaleLinesCard({sale}: {sale: DisplaySale}): JSX.Element {
             <Amount fen={adjustment} hasSymbol={false} variant="body" />
           </DetailRow>
         )}
-        <DetailRow label={sale.lines.length > 0 ? t('terms.total') : describeRecord(sale, t)}>
+        <DetailRow
+          label={
+            sale.lines.length > 0 ? t('terms.total') : describeRecord(sale, t)
+          }>
           <Amount fen={sale.total} variant="title" />
         </DetailRow>
       </View>
@@ -42,13 +45,19 @@ function LineRow({line}: {line: SaleLine}): JSX.Element {
   return (
     <View style={styles.line}>
       <View style={styles.productRow}>
-        <Text variant="rowTitle" style={styles.product}>{line.product}</Text>
+        <Text variant="rowTitle" style={styles.product}>
+          {line.product}
+        </Text>
         <Amount fen={line.amount} hasSymbol={false} />
       </View>
       <Text color="textMuted">
         {line.qty} {line.unit} × {formatMoney(line.unitPrice)}
       </Text>
-      {line.weighing && <Text variant="caption" color="textMuted">{describeWeighing(line.weighing, t)}</Text>}
+      {line.weighing && (
+        <Text variant="caption" color="textMuted">
+          {describeWeighing(line.weighing, t)}
+        </Text>
+      )}
     </View>
   );
 }
@@ -56,14 +65,27 @@ function LineRow({line}: {line: SaleLine}): JSX.Element {
 function describeWeighing(weighing: Weighing, t: TFunction): string {
   const {grossWeights, packageCount, tarePerPackage} = weighing;
   const {gross, tare} = calculateWeights(weighing);
-  const grossTerms = grossWeights.length > 1 ? `${grossWeights.join(' + ')} = ` : '';
+  const grossTerms =
+    grossWeights.length > 1 ? `${grossWeights.join(' + ')} = ` : '';
   const tareTerms = tare > 0 ? `${packageCount} × ${tarePerPackage} = ` : '';
-  return t('records.lines.weights', {gross: grossTerms + formatQuantity(gross), tare: tareTerms + formatQuantity(tare)});
+  return t('records.lines.weights', {
+    gross: grossTerms + formatQuantity(gross),
+    tare: tareTerms + formatQuantity(tare),
+  });
 }
 
 const styles = StyleSheet.create({
-  line: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderBottomWidth: 1, borderColor: colors.divider},
+  line: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
   productRow: {flexDirection: 'row', gap: spacing.md},
   product: {flex: 1},
-  totals: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+  totals: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
 });

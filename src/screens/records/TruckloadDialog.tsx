@@ -19,20 +19,30 @@ interface TruckloadDialogProps {
 }
 
 /** Moves a sale between open truckloads. */
-export function TruckloadDialog({sale, initialTruckloadId, onClose}: TruckloadDialogProps): JSX.Element {
+export function TruckloadDialog({
+  sale,
+  initialTruckloadId,
+  onClose,
+}: TruckloadDialogProps): JSX.Element {
   const {t} = useTranslation();
   const {deviceId} = useAppServices();
   const openTruckloads = useLedger(view => view.openTruckloads);
   const [truckloadId, setTruckloadId] = useState(initialTruckloadId);
   const write = useOnlineWrite({
-    send: api => api.updateRecord({path: {recordId: sale.id}, body: {truckloadId, deviceId}}),
+    send: api =>
+      api.updateRecord({
+        path: {recordId: sale.id},
+        body: {truckloadId, deviceId},
+      }),
     onSuccess() {
       showToast(t('records.fields.truckloadChanged'));
       onClose();
     },
   });
 
-  const blocker = getErrorBlocker(write.error, sale.buyerId) ?? findTruckloadBlocker(sale, openTruckloads);
+  const blocker =
+    getErrorBlocker(write.error, sale.buyerId) ??
+    findTruckloadBlocker(sale, openTruckloads);
   if (blocker) {
     return (
       <Dialog title={t('records.blocked.truckload')} onClose={onClose}>
@@ -50,14 +60,27 @@ export function TruckloadDialog({sale, initialTruckloadId, onClose}: TruckloadDi
         {
           label: t('common.save'),
           isLoading: write.isPending,
-          onPress: truckloadId === initialTruckloadId ? onClose : () => write.submit(),
+          onPress:
+            truckloadId === initialTruckloadId ? onClose : () => write.submit(),
         },
       ]}>
-      <View role="radiogroup" aria-label={t('terms.truckload')} style={styles.options}>
+      <View
+        role="radiogroup"
+        aria-label={t('terms.truckload')}
+        style={styles.options}>
         {[...openTruckloads.values()].map(({id, plate, supplier}) => (
-          <Chip key={id} label={`${plate} · ${supplier}`} isSelected={truckloadId === id} onPress={() => setTruckloadId(id)} />
+          <Chip
+            key={id}
+            label={`${plate} · ${supplier}`}
+            isSelected={truckloadId === id}
+            onPress={() => setTruckloadId(id)}
+          />
         ))}
-        <Chip label={t('records.fields.noTruckload')} isSelected={truckloadId === null} onPress={() => setTruckloadId(null)} />
+        <Chip
+          label={t('records.fields.noTruckload')}
+          isSelected={truckloadId === null}
+          onPress={() => setTruckloadId(null)}
+        />
       </View>
     </Dialog>
   );

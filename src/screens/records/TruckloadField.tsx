@@ -15,7 +15,10 @@ interface TruckloadFieldProps {
   editableSale?: LedgerRecord;
 }
 
-export function TruckloadField({truckloadId, editableSale}: TruckloadFieldProps): JSX.Element {
+export function TruckloadField({
+  truckloadId,
+  editableSale,
+}: TruckloadFieldProps): JSX.Element {
   const {t} = useTranslation();
   const navigation = useNavigation<SectionNavigation>();
   const disabledReason = useDisabledReason('connection');
@@ -26,7 +29,11 @@ export function TruckloadField({truckloadId, editableSale}: TruckloadFieldProps)
       <FieldRow
         label={t('terms.truckload')}
         value={label}
-        onPress={truckloadId ? () => navigation.push('TruckloadDetail', {truckloadId}) : undefined}
+        onPress={
+          truckloadId
+            ? () => navigation.push('TruckloadDetail', {truckloadId})
+            : undefined
+        }
         editAction={
           editableSale && {
             label: t('records.fields.changeTruckload'),
@@ -36,7 +43,13 @@ export function TruckloadField({truckloadId, editableSale}: TruckloadFieldProps)
           }
         }
       />
-      {isEditing && editableSale && <TruckloadDialog sale={editableSale} initialTruckloadId={truckloadId} onClose={() => setIsEditing(false)} />}
+      {isEditing && editableSale && (
+        <TruckloadDialog
+          sale={editableSale}
+          initialTruckloadId={truckloadId}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
     </>
   );
 }
@@ -45,11 +58,17 @@ function useTruckloadLabel(linkedId: string | null): string {
   const {t} = useTranslation();
   const truckloadId = linkedId ?? '';
   const openTruckload = useLedger(view => view.openTruckloads.get(truckloadId));
-  const query = useHistoryQuery(['truckload', truckloadId], api => api.getTruckload({path: {truckloadId}}), {
-    enabled: linkedId !== null && !openTruckload,
-  });
+  const query = useHistoryQuery(
+    ['truckload', truckloadId],
+    api => api.getTruckload({path: {truckloadId}}),
+    {
+      enabled: linkedId !== null && !openTruckload,
+    },
+  );
   if (linkedId === null) {
     return t('records.fields.none');
   }
-  return (openTruckload ?? query.data)?.plate ?? t('records.fields.settledTruckload');
+  return (
+    (openTruckload ?? query.data)?.plate ?? t('records.fields.settledTruckload')
+  );
 }

@@ -26,7 +26,11 @@ interface VoidDialogProps {
   onClose(): void;
 }
 
-export function VoidDialog({record, links, onClose}: VoidDialogProps): JSX.Element {
+export function VoidDialog({
+  record,
+  links,
+  onClose,
+}: VoidDialogProps): JSX.Element {
   const {t} = useTranslation();
   const {deviceId} = useAppServices();
   const currentBuyer = useBuyer(record.buyerId);
@@ -38,10 +42,17 @@ export function VoidDialog({record, links, onClose}: VoidDialogProps): JSX.Eleme
     knownBlocker: findVoidBlocker(record, links, ledger),
   }));
   const receiptNo = formatReceiptNo(record);
-  const reason = useTextField('', {maxLength: MAX_NOTE_LENGTH, isRequired: true});
+  const reason = useTextField('', {
+    maxLength: MAX_NOTE_LENGTH,
+    isRequired: true,
+  });
   const write = useOnlineWrite({
     movesMoney: true,
-    send: api => api.voidRecord({path: {recordId: record.id}, body: {reason: reason.value, deviceId}}),
+    send: api =>
+      api.voidRecord({
+        path: {recordId: record.id},
+        body: {reason: reason.value, deviceId},
+      }),
     onSuccess() {
       showToast(t('records.void.done', {receiptNo}));
       onClose();
@@ -65,7 +76,9 @@ export function VoidDialog({record, links, onClose}: VoidDialogProps): JSX.Eleme
       onClose={onClose}
       actions={[
         {
-          label: t(write.isOutcomeUnknown ? 'common.retry' : 'records.void.confirm'),
+          label: t(
+            write.isOutcomeUnknown ? 'common.retry' : 'records.void.confirm',
+          ),
           variant: 'danger',
           isLoading: write.isPending,
           onPress: () => reason.validate() && write.submit(),
@@ -76,12 +89,21 @@ export function VoidDialog({record, links, onClose}: VoidDialogProps): JSX.Eleme
         <Notice
           tone="warning"
           icon="cash-refund"
-          message={t(effect.cashToReturn > 0 ? 'records.effect.handBack' : 'records.effect.takeBack', {
-            amount: formatYuan(Math.abs(effect.cashToReturn)),
-          })}
+          message={t(
+            effect.cashToReturn > 0
+              ? 'records.effect.handBack'
+              : 'records.effect.takeBack',
+            {
+              amount: formatYuan(Math.abs(effect.cashToReturn)),
+            },
+          )}
         />
       )}
-      <ReasonField field={reason} suggestions={REASON_KEYS.map(key => t(`records.void.reasons.${key}`))} isLocked={write.isLocked} />
+      <ReasonField
+        field={reason}
+        suggestions={REASON_KEYS.map(key => t(`records.void.reasons.${key}`))}
+        isLocked={write.isLocked}
+      />
     </Dialog>
   );
 }

@@ -10,7 +10,11 @@ interface ClerkFilterSheetProps {
 }
 
 /** Lists removed members too, because their records remain. */
-export function ClerkFilterSheet({clerkId, onSelect, onClose}: ClerkFilterSheetProps): JSX.Element {
+export function ClerkFilterSheet({
+  clerkId,
+  onSelect,
+  onClose,
+}: ClerkFilterSheetProps): JSX.Element {
   const {t} = useTranslation();
   const members = useLedger(view => view.members);
   const memberOptions = [...members.values()]
@@ -18,12 +22,18 @@ export function ClerkFilterSheet({clerkId, onSelect, onClose}: ClerkFilterSheetP
     .map(member => ({
       value: member.userId,
       title: member.displayName,
-      subtitle: member.status === 'active' ? t(`terms.role.${member.role}`) : t('reports.filters.formerMember'),
+      subtitle:
+        member.status === 'active'
+          ? t(`terms.role.${member.role}`)
+          : t('reports.filters.formerMember'),
     }));
   return (
     <PickerSheet
       title={t('terms.clerk')}
-      options={[{value: null, title: t('reports.filters.allClerks')}, ...memberOptions]}
+      options={[
+        {value: null, title: t('reports.filters.allClerks')},
+        ...memberOptions,
+      ]}
       value={clerkId}
       onSelect={onSelect}
       onClose={onClose}

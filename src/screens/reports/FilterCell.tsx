@@ -15,11 +15,22 @@ interface FilterCellProps {
   onPress(): void;
 }
 
-export function FilterCell({label, value, icon, isActive = false, onPress}: FilterCellProps): JSX.Element {
+export function FilterCell({
+  label,
+  value,
+  icon,
+  isActive = false,
+  onPress,
+}: FilterCellProps): JSX.Element {
   return (
-    <Touchable aria-label={`${label} ${value}`} onPress={onPress} style={[styles.cell, isActive && styles.active]}>
+    <Touchable
+      aria-label={`${label} ${value}`}
+      onPress={onPress}
+      style={[styles.cell, isActive && styles.active]}>
       {icon && <Icon name={icon} />}
-      <Text variant="bodyBold" numberOfLines={1} style={styles.value}>{value}</Text>
+      <Text variant="bodyBold" numberOfLines={1} style={styles.value}>
+        {value}
+      </Text>
       <Icon name="chevron-down" size={20} />
     </Touchable>
   );

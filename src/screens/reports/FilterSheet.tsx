@@ -20,7 +20,15 @@ interface FilterSheetProps extends ReportFilterProps {
 }
 
 /** The sheet behind one control of the filter strip. */
-export function FilterSheet({name, dates, criteria, onDatesChange, onCriteriaChange, onOpen, onClose}: FilterSheetProps): JSX.Element {
+export function FilterSheet({
+  name,
+  dates,
+  criteria,
+  onDatesChange,
+  onCriteriaChange,
+  onOpen,
+  onClose,
+}: FilterSheetProps): JSX.Element {
   const {t} = useTranslation();
   const today = useToday();
   const fields = useCriterionFields(criteria);
@@ -29,12 +37,25 @@ export function FilterSheet({name, dates, criteria, onDatesChange, onCriteriaCha
       return (
         <Sheet title={t('reports.filters.title')} onClose={onClose}>
           {fields.map(field => (
-            <SelectField key={field.name} label={field.label} value={field.value} icon={field.icon} onPress={() => onOpen(field.name)} />
+            <SelectField
+              key={field.name}
+              label={field.label}
+              value={field.value}
+              icon={field.icon}
+              onPress={() => onOpen(field.name)}
+            />
           ))}
         </Sheet>
       );
     case 'dates':
-      return <DateRangeSheet selection={dates} today={today} onSelect={onDatesChange} onClose={onClose} />;
+      return (
+        <DateRangeSheet
+          selection={dates}
+          today={today}
+          onSelect={onDatesChange}
+          onClose={onClose}
+        />
+      );
     case 'buyer':
       return (
         <BuyerPickerSheet
@@ -45,10 +66,20 @@ export function FilterSheet({name, dates, criteria, onDatesChange, onCriteriaCha
         />
       );
     case 'clerk':
-      return <ClerkFilterSheet clerkId={criteria.clerkId} onSelect={clerkId => onCriteriaChange({...criteria, clerkId})} onClose={onClose} />;
+      return (
+        <ClerkFilterSheet
+          clerkId={criteria.clerkId}
+          onSelect={clerkId => onCriteriaChange({...criteria, clerkId})}
+          onClose={onClose}
+        />
+      );
     case 'truckload':
       return (
-        <TruckloadFilterSheet truckloadId={criteria.truckload?.id ?? null} onSelect={truckload => onCriteriaChange({...criteria, truckload})} onClose={onClose} />
+        <TruckloadFilterSheet
+          truckloadId={criteria.truckload?.id ?? null}
+          onSelect={truckload => onCriteriaChange({...criteria, truckload})}
+          onClose={onClose}
+        />
       );
     case 'lookup':
       return <ReceiptLookupSheet onClose={onClose} />;

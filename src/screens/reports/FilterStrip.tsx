@@ -21,7 +21,10 @@ interface FilterStripProps extends ReportFilterProps {
   onExport(): void;
 }
 
-export function FilterStrip({onExport, ...filterProps}: FilterStripProps): JSX.Element {
+export function FilterStrip({
+  onExport,
+  ...filterProps
+}: FilterStripProps): JSX.Element {
   const {dates, criteria, onCriteriaChange} = filterProps;
   const {t} = useTranslation();
   const language = useLanguage();
@@ -30,31 +33,62 @@ export function FilterStrip({onExport, ...filterProps}: FilterStripProps): JSX.E
   const exportDisabledReason = useDisabledReason('connection');
   const [sheetName, setSheetName] = useState<FilterSheetName | null>(null);
   const fields = useCriterionFields(criteria);
-  const activeValues = fields.filter(field => field.isActive).map(field => field.value);
+  const activeValues = fields
+    .filter(field => field.isActive)
+    .map(field => field.value);
   const isIconOnly = width < MIN_WIDTH_FOR_ACTION_LABELS;
   const {from, to} = resolveDateRange(dates, today);
-  const clearAction = {label: t('reports.filters.clear'), onPress: () => onCriteriaChange(EMPTY_CRITERIA)};
+  const clearAction = {
+    label: t('reports.filters.clear'),
+    onPress: () => onCriteriaChange(EMPTY_CRITERIA),
+  };
 
   return (
     <>
       <Strip style={styles.strip}>
         <FilterCell
           label={t('common.dates.range')}
-          value={from && from === to ? describeDay(from, today, language, t) : describeDateSelection(dates, t)}
+          value={
+            from && from === to
+              ? describeDay(from, today, language, t)
+              : describeDateSelection(dates, t)
+          }
           icon="calendar-outline"
           onPress={() => setSheetName('dates')}
         />
         {isPhone ? (
-          <Button label={t('reports.filters.title')} icon="filter-outline" isIconOnly variant="plain" onPress={() => setSheetName('criteria')} />
+          <Button
+            label={t('reports.filters.title')}
+            icon="filter-outline"
+            isIconOnly
+            variant="plain"
+            onPress={() => setSheetName('criteria')}
+          />
         ) : (
           fields.map(({name, icon, ...field}) => (
-            <FilterCell key={name} {...field} icon={isLandscape ? icon : undefined} onPress={() => setSheetName(name)} />
+            <FilterCell
+              key={name}
+              {...field}
+              icon={isLandscape ? icon : undefined}
+              onPress={() => setSheetName(name)}
+            />
           ))
         )}
         {!isPhone && activeValues.length > 0 && (
-          <Button {...clearAction} icon="filter-remove-outline" isIconOnly={isIconOnly} variant="plain" />
+          <Button
+            {...clearAction}
+            icon="filter-remove-outline"
+            isIconOnly={isIconOnly}
+            variant="plain"
+          />
         )}
-        <Button label={t('reports.lookup.title')} icon="magnify" isIconOnly={isIconOnly} variant="plain" onPress={() => setSheetName('lookup')} />
+        <Button
+          label={t('reports.lookup.title')}
+          icon="magnify"
+          isIconOnly={isIconOnly}
+          variant="plain"
+          onPress={() => setSheetName('lookup')}
+        />
         <Button
           label={t('common.export')}
           icon="share-variant-outline"
@@ -67,9 +101,22 @@ export function FilterStrip({onExport, ...filterProps}: FilterStripProps): JSX.E
         />
       </Strip>
       {isPhone && activeValues.length > 0 && (
-        <Notice isBanner tone="warning" icon="filter" message={activeValues.join(' · ')} action={clearAction} />
+        <Notice
+          isBanner
+          tone="warning"
+          icon="filter"
+          message={activeValues.join(' · ')}
+          action={clearAction}
+        />
       )}
-      {sheetName && <FilterSheet {...filterProps} name={sheetName} onOpen={setSheetName} onClose={() => setSheetName(null)} />}
+      {sheetName && (
+        <FilterSheet
+          {...filterProps}
+          name={sheetName}
+          onOpen={setSheetName}
+          onClose={() => setSheetName(null)}
+        />
+      )}
     </>
   );
 }

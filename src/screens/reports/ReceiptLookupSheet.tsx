@@ -10,7 +10,10 @@ import {Sheet} from '../../components/Sheet';
 import {TextField} from '../../components/TextField';
 import {MAX_NAME_LENGTH} from '../../constants/limits';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
-import {useReceiptLookup, type ReceiptMatch} from '../../hooks/useReceiptLookup';
+import {
+  useReceiptLookup,
+  type ReceiptMatch,
+} from '../../hooks/useReceiptLookup';
 import {useIsOnline} from '../../hooks/useSyncStatus';
 import {useTextField} from '../../hooks/useTextField';
 import type {SectionNavigation} from '../../navigation/types';
@@ -23,10 +26,14 @@ export function ReceiptLookupSheet({onClose}: {onClose(): void}): JSX.Element {
   const {t} = useTranslation();
   const navigation = useNavigation<SectionNavigation>();
   const isOnline = useIsOnline();
-  const receiptNo = useTextField('', {maxLength: MAX_NAME_LENGTH, isRequired: true});
+  const receiptNo = useTextField('', {
+    maxLength: MAX_NAME_LENGTH,
+    isRequired: true,
+  });
   const lookup = useReceiptLookup();
   const errorMessage = useErrorMessage(lookup.error);
-  const matches = lookup.variables === receiptNo.value ? lookup.data : undefined;
+  const matches =
+    lookup.variables === receiptNo.value ? lookup.data : undefined;
 
   function openRecord({id}: ReceiptMatch): void {
     onClose();
@@ -74,11 +81,25 @@ export function ReceiptLookupSheet({onClose}: {onClose(): void}): JSX.Element {
         {...receiptNo.inputProps}
       />
       {matches?.length === 0 && (
-        <Notice tone="warning" message={t(isOnline ? 'reports.lookup.notFound' : 'reports.lookup.notFoundOffline')} />
+        <Notice
+          tone="warning"
+          message={t(
+            isOnline
+              ? 'reports.lookup.notFound'
+              : 'reports.lookup.notFoundOffline',
+          )}
+        />
       )}
       {matches && matches.length > 1 && <Card>{matches.map(renderMatch)}</Card>}
-      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
-      <Button label={t('reports.lookup.find')} variant="primary" isLoading={lookup.isPending} onPress={handleSubmit} />
+      {errorMessage !== undefined && (
+        <Notice tone="danger" message={errorMessage} />
+      )}
+      <Button
+        label={t('reports.lookup.find')}
+        variant="primary"
+        isLoading={lookup.isPending}
+        onPress={handleSubmit}
+      />
     </Sheet>
   );
 }

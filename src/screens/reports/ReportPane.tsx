@@ -6,30 +6,55 @@ import {useSpreadsheetExport} from '../../hooks/useSpreadsheetExport';
 import {useToday} from '../../hooks/useToday';
 import {ExportDialog} from '../common/ExportDialog';
 import {FilterStrip} from './FilterStrip';
-import {buildExportFileName, buildReportFilters, EMPTY_CRITERIA, hasCriteria, type ListTab, type ReportFilterProps} from './reportCriteria';
+import {
+  buildExportFileName,
+  buildReportFilters,
+  EMPTY_CRITERIA,
+  hasCriteria,
+  type ListTab,
+  type ReportFilterProps,
+} from './reportCriteria';
 import {ReportResults} from './ReportResults';
 
 interface ReportPaneProps extends ReportFilterProps {
   tab: ListTab;
 }
 
-export function ReportPane({tab, ...filterProps}: ReportPaneProps): JSX.Element {
+export function ReportPane({
+  tab,
+  ...filterProps
+}: ReportPaneProps): JSX.Element {
   const {dates, criteria, onDatesChange, onCriteriaChange} = filterProps;
   const {t} = useTranslation();
   const language = useLanguage();
   const today = useToday();
-  const filters = useMemo(() => buildReportFilters(dates, criteria, today), [dates, criteria, today]);
+  const filters = useMemo(
+    () => buildReportFilters(dates, criteria, today),
+    [dates, criteria, today],
+  );
   const spreadsheetExport = useSpreadsheetExport({
     fileName: buildExportFileName(t(`reports.tabs.${tab}`), filters, today),
-    download: (api, options) => api.exportReport({path: {tab}, query: {...filters, language}, ...options}),
+    download: (api, options) =>
+      api.exportReport({
+        path: {tab},
+        query: {...filters, language},
+        ...options,
+      }),
   });
 
   function getEmptyActions(): ButtonProps[] {
     if (dates !== 'all') {
-      return [{label: t('reports.showAllDates'), onPress: () => onDatesChange('all')}];
+      return [
+        {label: t('reports.showAllDates'), onPress: () => onDatesChange('all')},
+      ];
     }
     if (hasCriteria(criteria)) {
-      return [{label: t('reports.filters.clear'), onPress: () => onCriteriaChange(EMPTY_CRITERIA)}];
+      return [
+        {
+          label: t('reports.filters.clear'),
+          onPress: () => onCriteriaChange(EMPTY_CRITERIA),
+        },
+      ];
     }
     return [];
   }

@@ -15,7 +15,11 @@ interface ReportResultsProps {
   emptyActions: ButtonProps[];
 }
 
-export function ReportResults({tab, filters, emptyActions}: ReportResultsProps): JSX.Element {
+export function ReportResults({
+  tab,
+  filters,
+  emptyActions,
+}: ReportResultsProps): JSX.Element {
   const {t} = useTranslation();
   const report = useReport(tab, filters);
   const selection = useRowSelection(report.rows);

@@ -5,6 +5,7 @@ import {renderTopTabBar} from '../../components/TopTabBar';
 import {colors} from '../../constants/colors';
 import type {DateSelection} from '../../utils/dateRanges';
 import {BusinessScreen} from '../common/BusinessScreen';
+import {DailySummaryPane} from '../dailySummary/DailySummaryPane';
 import {EMPTY_CRITERIA, LIST_TABS, type ListTab} from './reportCriteria';
 import {ReportPane} from './ReportPane';
 
@@ -29,7 +30,10 @@ export function ReportsScreen(): JSX.Element {
           sceneStyle: {backgroundColor: colors.background},
         }}>
         {LIST_TABS.map(tab => (
-          <Tabs.Screen key={tab} name={tab} options={{title: t(`reports.tabs.${tab}`)}}>
+          <Tabs.Screen
+            key={tab}
+            name={tab}
+            options={{title: t(`reports.tabs.${tab}`)}}>
             {() => (
               <ReportPane
                 tab={tab}
@@ -41,6 +45,11 @@ export function ReportsScreen(): JSX.Element {
             )}
           </Tabs.Screen>
         ))}
+        <Tabs.Screen
+          name="dailySummary"
+          component={DailySummaryPane}
+          options={{title: t('dailySummary.title')}}
+        />
       </Tabs.Navigator>
     </BusinessScreen>
   );

@@ -24,7 +24,10 @@ interface SelectionBarProps {
 }
 
 /** On a small screen the bar appears with the first checked row, which leaves the list more room. */
-export function SelectionBar({report, selection}: SelectionBarProps): JSX.Element {
+export function SelectionBar({
+  report,
+  selection,
+}: SelectionBarProps): JSX.Element {
   const {t} = useTranslation();
   const {isPhone, isShort} = useLayout();
   const [isLimitShown, setIsLimitShown] = useState(false);
@@ -34,7 +37,8 @@ export function SelectionBar({report, selection}: SelectionBarProps): JSX.Elemen
   const newestRows = validRows.slice(0, MAX_BATCH_PRINT_COUNT);
   const recordCount = report.totals?.recordCount ?? validRows.length;
   const hasSelection = records.length > 0;
-  const isAllSelected = hasSelection && newestRows.every(row => checkedIds.has(row.id));
+  const isAllSelected =
+    hasSelection && newestRows.every(row => checkedIds.has(row.id));
   const isVisible = isPhone || isShort ? hasSelection : report.rows.length > 0;
 
   function handleSelectAll(): void {
@@ -56,7 +60,11 @@ export function SelectionBar({report, selection}: SelectionBarProps): JSX.Elemen
         <TotalBar style={isPhone && styles.phoneBar}>
           <SelectionSummary records={records} />
           <Button
-            label={t(isAllSelected ? 'reports.selection.clear' : 'reports.selection.selectAll')}
+            label={t(
+              isAllSelected
+                ? 'reports.selection.clear'
+                : 'reports.selection.selectAll',
+            )}
             variant="inverse"
             onPress={isAllSelected ? () => selectRecords([]) : handleSelectAll}
             style={isPhone && styles.phoneButton}
@@ -75,11 +83,18 @@ export function SelectionBar({report, selection}: SelectionBarProps): JSX.Elemen
         <Dialog
           title={t('reports.selection.limit', LIMIT)}
           message={t('reports.selection.limitMessage', {...LIMIT, recordCount})}
-          actions={[{label: t('reports.selection.selectNewest', LIMIT), onPress: handleSelectNewest}]}
+          actions={[
+            {
+              label: t('reports.selection.selectNewest', LIMIT),
+              onPress: handleSelectNewest,
+            },
+          ]}
           onClose={() => setIsLimitShown(false)}
         />
       )}
-      {batch && <BatchPrintDialog records={batch} onClose={() => setBatch(null)} />}
+      {batch && (
+        <BatchPrintDialog records={batch} onClose={() => setBatch(null)} />
+      )}
     </>
   );
 }
@@ -89,12 +104,19 @@ function SelectionSummary({records}: {records: DisplayRecord[]}): JSX.Element {
   const {isPhone} = useLayout();
   const recordCount = records.length;
   const isOverLimit = recordCount > MAX_BATCH_PRINT_COUNT;
-  const amount = formatYuan(sumBy(records.filter(record => !record.voided), getRecordAmount));
+  const amount = formatYuan(
+    sumBy(
+      records.filter(record => !record.voided),
+      getRecordAmount,
+    ),
+  );
   const detailVariant = isPhone ? 'caption' : 'body';
   return (
     <View style={styles.summary}>
       <Text variant="rowTitle" color="onBrand">
-        {recordCount > 0 ? t('reports.selection.count', {recordCount}) : t('reports.selection.none')}
+        {recordCount > 0
+          ? t('reports.selection.count', {recordCount})
+          : t('reports.selection.none')}
       </Text>
       {recordCount > 0 && (
         <Text variant={detailVariant} color="onBrand">
@@ -102,7 +124,9 @@ function SelectionSummary({records}: {records: DisplayRecord[]}): JSX.Element {
         </Text>
       )}
       {(isOverLimit || !isPhone) && (
-        <Text variant={detailVariant} color={isOverLimit ? 'accent' : 'onBrandMuted'}>
+        <Text
+          variant={detailVariant}
+          color={isOverLimit ? 'accent' : 'onBrandMuted'}>
           {t('reports.selection.limit', LIMIT)}
         </Text>
       )}

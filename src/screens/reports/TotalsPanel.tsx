@@ -22,9 +22,17 @@ export function TotalsPanel({tab, totals}: TotalsPanelProps): JSX.Element {
   const {t} = useTranslation();
   const {isPhone, isLandscape} = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
-  const {total, result, breakdown} = buildReportFigures(tab, totals ?? undefined, t);
+  const {total, result, breakdown} = buildReportFigures(
+    tab,
+    totals ?? undefined,
+    t,
+  );
   const breakdownCells = breakdown.map(figure => (
-    <FigureCell key={figure.label} {...figure} style={isPhone ? styles.gridCell : styles.growingCell} />
+    <FigureCell
+      key={figure.label}
+      {...figure}
+      style={isPhone ? styles.gridCell : styles.growingCell}
+    />
   ));
 
   if (isPhone) {
@@ -67,23 +75,42 @@ interface FigureCellProps extends Figure {
   style: ViewStyle;
 }
 
-function FigureCell({label, fen, color, isHeadline = false, style}: FigureCellProps): JSX.Element {
+function FigureCell({
+  label,
+  fen,
+  color,
+  isHeadline = false,
+  style,
+}: FigureCellProps): JSX.Element {
   const {isPhone, isShort} = useLayout();
   const variant = (isPhone || isShort) && !isHeadline ? 'bodyBold' : 'title';
   return (
     <View role="group" aria-label={label} style={style}>
-      <Text variant="caption" color="textMuted">{label}</Text>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
       {fen === undefined ? (
-        <Text variant={variant} color="textMuted">—</Text>
+        <Text variant={variant} color="textMuted">
+          —
+        </Text>
       ) : (
-        <Amount fen={fen} hasSymbol={isHeadline} variant={variant} color={fen === 0 ? 'textMuted' : color} />
+        <Amount
+          fen={fen}
+          hasSymbol={isHeadline}
+          variant={variant}
+          color={fen === 0 ? 'textMuted' : color}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+  panel: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   row: {flexDirection: 'row', gap: spacing.sm},
   fill: {flex: 1},
   headlineCard: {minWidth: 140},
@@ -95,9 +122,18 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  cells: {flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs, paddingVertical: 6},
+  cells: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.xs,
+    paddingVertical: 6,
+  },
   growingCell: {flexGrow: 1, paddingRight: spacing.sm},
   gridCell: {minWidth: '33%', paddingRight: spacing.sm},
-  phonePanel: {paddingLeft: spacing.lg, borderBottomWidth: 1, borderColor: colors.divider},
+  phonePanel: {
+    paddingLeft: spacing.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
   phoneHeadline: {flexDirection: 'row', alignItems: 'center'},
 });

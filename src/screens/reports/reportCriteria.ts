@@ -13,7 +13,11 @@ export interface ReportCriteria {
   truckload: Pick<Truckload, 'id' | 'plate'> | null;
 }
 
-export const EMPTY_CRITERIA: ReportCriteria = {buyerId: null, clerkId: null, truckload: null};
+export const EMPTY_CRITERIA: ReportCriteria = {
+  buyerId: null,
+  clerkId: null,
+  truckload: null,
+};
 
 export interface ReportFilterProps {
   dates: DateSelection;
@@ -26,7 +30,11 @@ export function hasCriteria(criteria: ReportCriteria): boolean {
   return Object.values(criteria).some(value => value !== null);
 }
 
-export function buildReportFilters(dates: DateSelection, criteria: ReportCriteria, today: string): ReportFilters {
+export function buildReportFilters(
+  dates: DateSelection,
+  criteria: ReportCriteria,
+  today: string,
+): ReportFilters {
   return {
     ...resolveDateRange(dates, today),
     buyer: criteria.buyerId ?? undefined,
@@ -36,6 +44,10 @@ export function buildReportFilters(dates: DateSelection, criteria: ReportCriteri
 }
 
 /** A report of all dates is named after the day of the export. */
-export function buildExportFileName(title: string, {from, to}: ReportFilters, today: string): string {
+export function buildExportFileName(
+  title: string,
+  {from, to}: ReportFilters,
+  today: string,
+): string {
   return from === to ? `${title} ${to ?? today}` : `${title} ${from}_${to}`;
 }

@@ -17,23 +17,40 @@ interface ReportFigures {
   breakdown: Figure[];
 }
 
-export function buildReportFigures(tab: ListTab, totals: ReportTotals | undefined, t: TFunction): ReportFigures {
+export function buildReportFigures(
+  tab: ListTab,
+  totals: ReportTotals | undefined,
+  t: TFunction,
+): ReportFigures {
   const countKey = tab === 'repayments' ? 'repayments' : 'sales';
   const optionalFigures: Figure[] = [
     {label: t('reports.totals.repaid'), fen: totals?.repaidAmount},
     {label: t('reports.totals.credited'), fen: totals?.creditedAmount},
     {label: t('terms.openingDebt'), fen: totals?.openingAmount},
-    {label: t('reports.totals.excess'), fen: tab === 'repayments' ? totals?.excessAmount : 0},
+    {
+      label: t('reports.totals.excess'),
+      fen: tab === 'repayments' ? totals?.excessAmount : 0,
+    },
   ];
   return {
     total: {
-      label: totals ? t(`reports.totals.${countKey}`, {count: totals.recordCount}) : t('terms.total'),
+      label: totals
+        ? t(`reports.totals.${countKey}`, {count: totals.recordCount})
+        : t('terms.total'),
       fen: totals?.total,
     },
     result: buildResultFigure(tab, totals, t),
     breakdown: [
-      {label: t('terms.method.cash'), fen: totals?.cashAmount, color: 'success'},
-      {label: t('terms.method.transfer'), fen: totals?.transferAmount, color: 'success'},
+      {
+        label: t('terms.method.cash'),
+        fen: totals?.cashAmount,
+        color: 'success',
+      },
+      {
+        label: t('terms.method.transfer'),
+        fen: totals?.transferAmount,
+        color: 'success',
+      },
       {label: t('reports.totals.depositUsed'), fen: totals?.depositUsed},
       {label: t('terms.writeOff'), fen: totals?.writeOff},
       ...optionalFigures.filter(figure => figure.fen),
@@ -41,7 +58,11 @@ export function buildReportFigures(tab: ListTab, totals: ReportTotals | undefine
   };
 }
 
-function buildResultFigure(tab: ListTab, totals: ReportTotals | undefined, t: TFunction): Figure {
+function buildResultFigure(
+  tab: ListTab,
+  totals: ReportTotals | undefined,
+  t: TFunction,
+): Figure {
   switch (tab) {
     case 'repayments':
       return {
@@ -52,10 +73,19 @@ function buildResultFigure(tab: ListTab, totals: ReportTotals | undefined, t: TF
     case 'paid':
       return {
         label: t('reports.totals.paid'),
-        fen: totals && totals.cashAmount + totals.transferAmount + totals.depositUsed + totals.repaidAmount,
+        fen:
+          totals &&
+          totals.cashAmount +
+            totals.transferAmount +
+            totals.depositUsed +
+            totals.repaidAmount,
         color: 'success',
       };
     default:
-      return {label: t('terms.outstanding'), fen: totals?.outstanding, color: 'danger'};
+      return {
+        label: t('terms.outstanding'),
+        fen: totals?.outstanding,
+        color: 'danger',
+      };
   }
 }

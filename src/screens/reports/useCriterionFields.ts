@@ -14,7 +14,11 @@ interface CriterionField {
 }
 
 /** Returns how each criterion reads, in the tablet's strip and in the phone's Filters sheet. */
-export function useCriterionFields({buyerId, clerkId, truckload}: ReportCriteria): CriterionField[] {
+export function useCriterionFields({
+  buyerId,
+  clerkId,
+  truckload,
+}: ReportCriteria): CriterionField[] {
   const {t} = useTranslation();
   const buyer = useBuyer(buyerId);
   const clerk = useMember(clerkId);

@@ -1,13 +1,16 @@
 export const records = {
   title: 'Record Detail',
-  unsyncedNotice: 'Saved on this device. It gets its final number when it syncs.',
-  summaryNotice: 'Offline. The rest of this sale loads when you are back online.',
+  unsyncedNotice:
+    'Saved on this device. It gets its final number when it syncs.',
+  summaryNotice:
+    'Offline. The rest of this sale loads when you are back online.',
   voidNotice: 'Void, and counted in no total. Reason: {{reason}}',
   missingTitle: 'This record is not in the ledger',
   missingMessage: 'The Owner may have discarded it in review.',
   inReview: {
     title: 'Needs Owner review',
-    message: 'This record could not be posted. It changes no balance until the Owner decides.',
+    message:
+      'This record could not be posted. It changes no balance until the Owner decides.',
     open: 'Open Owner review',
   },
   actions: {
@@ -70,7 +73,6 @@ export const records = {
     provisionalNo: 'Provisional number {{receiptNo}}',
     printedNo: 'Number on the receipt: {{receiptNo}}',
     reason: 'Reason: {{reason}}',
-    offline: 'Later events load when you are back online.',
   },
   effect: {
     unchanged: 'No change',
@@ -82,7 +84,11 @@ export const records = {
     message: 'It stays on file, marked void. This cannot be undone.',
     confirm: 'Void record',
     done: '{{receiptNo}} is now void',
-    reasons: {mistake: 'Mistake', duplicate: 'Duplicate', cancelled: 'Cancelled'},
+    reasons: {
+      mistake: 'Mistake',
+      duplicate: 'Duplicate',
+      cancelled: 'Cancelled',
+    },
   },
   blocked: {
     void: "Can't void {{receiptNo}} yet",
@@ -91,6 +97,16 @@ export const records = {
     truckload: "Can't change the truckload yet",
     openTruckload: 'Open the truckload',
     openBuyer: "See the buyer's records",
+  },
+  creditNote: {
+    max: 'At most',
+    overMax: 'You can credit at most {{limit}}',
+    split: 'Where it goes',
+    hint: 'It first comes off what this sale still owes. Any remainder goes back to the buyer.',
+    deduct: 'Deduct from the truckload',
+    confirm: 'Save credit note',
+    saved: 'Credit note of {{amount}} saved',
+    reasons: {returned: 'Returned', spoiled: 'Spoiled', allowance: 'Allowance'},
   },
   correction: {
     editTitle: 'Replace {{receiptNo}}?',

@@ -7,7 +7,8 @@ export const reports = {
   },
   empty: 'No records in this range',
   showAllDates: 'Show all dates',
-  offlineNotice: 'Offline. Showing what is on this device. Export needs a connection.',
+  offlineNotice:
+    'Offline. Showing what is on this device. Export needs a connection.',
   filters: {
     title: 'Filters',
     clear: 'Clear filters',

@@ -73,7 +73,6 @@ export const records: ChineseStrings<typeof english> = {
     provisionalNo: '临时单号 {{receiptNo}}',
     printedNo: '小票上的单号：{{receiptNo}}',
     reason: '原因：{{reason}}',
-    offline: '联网后显示之后的操作。',
   },
   effect: {
     unchanged: '不变',
@@ -94,6 +93,16 @@ export const records: ChineseStrings<typeof english> = {
     truckload: '现在不能改车次',
     openTruckload: '查看这个车次',
     openBuyer: '查看客户的账',
+  },
+  creditNote: {
+    max: '最多可退',
+    overMax: '最多只能退 {{limit}}',
+    split: '这笔钱怎么算',
+    hint: '先抵这张单还欠的钱，多出来的再退给客户。',
+    deduct: '从货主的车次里扣',
+    confirm: '确认退货/减免',
+    saved: '已退货/减免 {{amount}}',
+    reasons: {returned: '客户退货', spoiled: '货有烂损', allowance: '让利减免'},
   },
   correction: {
     editTitle: '确定改 {{receiptNo}}？',
