@@ -1,4 +1,5 @@
 import type {StorageScope} from '../storage/keys';
+import {CheckoutService} from './CheckoutService';
 import type {AppServices} from './openAppServices';
 import {openPrintService, type PrintService} from './printing/openPrintService';
 import {openSyncService, type SyncService} from './sync/openSyncService';
@@ -7,6 +8,7 @@ import {openSyncService, type SyncService} from './sync/openSyncService';
 export interface BusinessServices extends SyncService {
   scope: StorageScope;
   printing: PrintService;
+  checkout: CheckoutService;
 }
 
 /** The services stop when `signal` aborts. */
@@ -17,5 +19,11 @@ export async function openBusinessServices(
 ): Promise<BusinessServices> {
   const sync = await openSyncService(app, scope, signal);
   const printing = await openPrintService(app, sync, scope, signal);
-  return {...sync, scope, printing};
+  const checkout = await CheckoutService.open({
+    ...sync,
+    storage: app.storage,
+    scope,
+    signal,
+  });
+  return {...sync, scope, printing, checkout};
 }

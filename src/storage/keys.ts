@@ -26,4 +26,5 @@ export const storageKeys = {
   businessQueuesPrefix: (businessId: string) => `queue:${businessId}:`,
   allQueuesPrefix: 'queue:',
   buyerIdMappings: (businessId: string) => `buyerIdMappings:${businessId}`,
+  saleDrafts: (scope: StorageScope) => `saleDrafts:${formatScope(scope)}`,
 };

@@ -1,0 +1,50 @@
+import type {BuyerAccount} from '../types/ledger';
+
+/** About one screen of tiles. */
+const LEADING_BUYER_COUNT = 11;
+
+/** The fields that order and search need. Tiles read the balances themselves. */
+export type RecentBuyer = Pick<BuyerAccount, 'id' | 'name' | 'phone'>;
+
+/**
+ * Applies renames and deletions in position, and appends new buyers, so that the order is kept.
+ * Returns `recentBuyers` itself if only balances changed.
+ */
+export function reconcileRecentBuyers(
+  recentBuyers: readonly RecentBuyer[],
+  buyers: ReadonlyMap<string, BuyerAccount>,
+): readonly RecentBuyer[] {
+  const orderedIds = new Set([
+    ...recentBuyers.map(buyer => buyer.id),
+    ...buyers.keys(),
+  ]);
+  const currentBuyers = [...orderedIds]
+    .map(id => buyers.get(id))
+    .filter((buyer): buyer is BuyerAccount => buyer?.deleted === false);
+  const isUnchanged =
+    currentBuyers.length === recentBuyers.length &&
+    currentBuyers.every(({id, name, phone}, index) => {
+      const previous = recentBuyers[index];
+      return (
+        id === previous?.id &&
+        name === previous.name &&
+        phone === previous.phone
+      );
+    });
+  return isUnchanged ? recentBuyers : currentBuyers;
+}
+
+/** Moves a buyer to the front. One who is already near it stays, so that regulars keep their tile. */
+export function promoteRecentBuyer(
+  recentBuyers: readonly RecentBuyer[],
+  buyerId: string,
+): readonly RecentBuyer[] {
+  const index = recentBuyers.findIndex(({id}) => id === buyerId);
+  const buyer = recentBuyers[index];
+  return buyer && index >= LEADING_BUYER_COUNT
+    ? [buyer].concat(
+        recentBuyers.slice(0, index),
+        recentBuyers.slice(index + 1),
+      )
+    : recentBuyers;
+}
