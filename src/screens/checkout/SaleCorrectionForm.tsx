@@ -1,0 +1,154 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import type {TFunction} from 'i18next';
+import {useEffect, useState, type JSX} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import {Button} from '../../components/Button';
+import {Dialog} from '../../components/Dialog';
+import {Notice} from '../../components/Notice';
+import {useDisabledReason} from '../../hooks/useDisabledReason';
+import {useLayout} from '../../hooks/useLayout';
+import {useLedger} from '../../hooks/useLedger';
+import type {SaleRequest} from '../../ledger/draftAmounts';
+import {formatYuan} from '../../ledger/money';
+import {
+  buildCorrectionDraft,
+  type CorrectionDraft,
+} from '../../ledger/saleCorrection';
+import type {SectionNavigation} from '../../navigation/types';
+import {createCheckoutStore} from '../../store/checkoutStore';
+import type {Correction} from '../../types/corrections';
+import {CorrectionDialog} from '../records/CorrectionDialog';
+import {SaleForm} from './form/SaleForm';
+import {
+  CorrectionFormContext,
+  useDraftValidation,
+  type CorrectionForm,
+} from './useSaleForm';
+
+/** The sale form on its own store, which leaves the checkout's drafts untouched. */
+export function SaleCorrectionForm({
+  initialCorrection,
+}: {
+  initialCorrection: Correction<'sale'>;
+}): JSX.Element {
+  const {t} = useTranslation();
+  const navigation = useNavigation<SectionNavigation>();
+  const rows = useLedger(view => view);
+  const [prefill] = useState(() =>
+    buildCorrectionDraft(initialCorrection, rows),
+  );
+  const [form] = useState<CorrectionForm>(() => ({
+    correction: initialCorrection,
+    store: createCheckoutStore({draft: prefill.draft, suspendedDrafts: []}),
+  }));
+  const {correction, store} = form;
+  const isChanged = useStore(store, ({draft}) => draft !== prefill.draft);
+  const [savedRecordId, setSavedRecordId] = useState<string | null>(null);
+  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
+  const prefillNotice = describePrefillChanges(prefill, correction.request, t);
+
+  usePreventRemove(isChanged && savedRecordId === null, ({data}) =>
+    setLeaveAction(data.action),
+  );
+
+  // Navigating from an effect lets `usePreventRemove` switch off first.
+  useEffect(() => {
+    if (savedRecordId === null) {
+      return;
+    }
+    if (correction.kind === 'edit') {
+      navigation.replace('RecordDetail', {recordId: savedRecordId});
+    } else {
+      navigation.goBack();
+    }
+  }, [correction, navigation, savedRecordId]);
+
+  return (
+    <CorrectionFormContext value={form}>
+      {prefillNotice !== '' && !isChanged && (
+        <Notice isBanner tone="warning" message={prefillNotice} />
+      )}
+      <SaleForm
+        saveControls={
+          <CorrectionSaveButton
+            correction={correction}
+            onSaved={setSavedRecordId}
+          />
+        }
+      />
+      {leaveAction && (
+        <Dialog
+          title={t('common.unsavedChanges.title')}
+          closeLabel={t('common.unsavedChanges.keepEditing')}
+          onClose={() => setLeaveAction(null)}
+          actions={[
+            {
+              label: t('common.unsavedChanges.discard'),
+              variant: 'danger',
+              onPress: () => navigation.dispatch(leaveAction),
+            },
+          ]}
+        />
+      )}
+    </CorrectionFormContext>
+  );
+}
+
+function describePrefillChanges(
+  {cappedDeposit, isTruckloadDropped}: CorrectionDraft,
+  request: SaleRequest,
+  t: TFunction,
+): string {
+  const sentences = [
+    cappedDeposit !== null &&
+      t('checkout.correction.depositCapped', {
+        requested: formatYuan(request.depositUsed),
+        available: formatYuan(cappedDeposit),
+      }),
+    isTruckloadDropped && t('checkout.correction.truckloadDropped'),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+interface CorrectionSaveButtonProps {
+  correction: Correction<'sale'>;
+  onSaved(recordId: string): void;
+}
+
+function CorrectionSaveButton({
+  correction,
+  onSaved,
+}: CorrectionSaveButtonProps): JSX.Element {
+  const {t} = useTranslation();
+  const {isShort} = useLayout();
+  const disabledReason = useDisabledReason('owner', 'connection');
+  const validateDraft = useDraftValidation();
+  const [request, setRequest] = useState<SaleRequest>();
+  return (
+    <>
+      <Button
+        label={disabledReason ?? t('common.save')}
+        variant="commit"
+        isLarge={!isShort}
+        disabled={disabledReason !== undefined}
+        onPress={() => setRequest(validateDraft()?.request)}
+      />
+      {request && (
+        <CorrectionDialog
+          correction={correction}
+          input={{type: 'sale', request}}
+          onSaved={recordId => {
+            setRequest(undefined);
+            onSaved(recordId);
+          }}
+          onClose={() => setRequest(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {memo, useCallback, useEffect, useMemo, useRef, type JSX} from 'react';
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../constants/spacing';
+import type {RecentBuyer} from '../../../ledger/recentBuyers';
+import {BuyerTile} from './BuyerTile';
+
+interface GridItem {
+  id: string | null;
+}
+
+const WALK_IN_ITEMS: GridItem[] = [{id: null}];
+
+interface BuyerGridProps {
+  buyers: readonly RecentBuyer[];
+  hasWalkIn: boolean;
+  columnCount: number;
+  onSelect(buyerId: string | null): void;
+}
+
+export const BuyerGrid = memo(function BuyerGridView({
+  buyers,
+  hasWalkIn,
+  columnCount,
+  onSelect,
+}: BuyerGridProps): JSX.Element {
+  const listRef = useRef<FlashListRef<GridItem>>(null);
+  const items = useMemo<readonly GridItem[]>(
+    () => (hasWalkIn ? WALK_IN_ITEMS.concat(buyers) : buyers),
+    [buyers, hasWalkIn],
+  );
+  const renderTile = useCallback(
+    ({item}: {item: GridItem}) => (
+      <BuyerTile buyerId={item.id} onPress={onSelect} />
+    ),
+    [onSelect],
+  );
+
+  // A search or a promotion puts the buyer of interest first.
+  const firstBuyerId = buyers[0]?.id;
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [firstBuyerId, hasWalkIn]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      key={columnCount}
+      data={items}
+      numColumns={columnCount}
+      keyExtractor={item => item.id ?? 'walkIn'}
+      renderItem={renderTile}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{disabled: true}}
+      contentContainerStyle={styles.content}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: spacing.sm, paddingBottom: spacing.sm},
+});

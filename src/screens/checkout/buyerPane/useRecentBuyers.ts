@@ -1,0 +1,60 @@
+import {useCallback, useEffect, useState} from 'react';
+import {sortBuyersByActivity} from '../../../hooks/useBuyerSearch';
+import {useBusinessServices} from '../../../hooks/useServices';
+import {
+  promoteRecentBuyer,
+  reconcileRecentBuyers,
+  type RecentBuyer,
+} from '../../../ledger/recentBuyers';
+
+interface RecentBuyers {
+  buyers: readonly RecentBuyer[];
+  promoteBuyer(buyerId: string): void;
+}
+
+/** The order of the tiles. It is sorted once; after that only this device's own use changes it. */
+export function useRecentBuyers(): RecentBuyers {
+  const {ledgerStore, checkout} = useBusinessServices();
+  const [buyers, setBuyers] = useState<readonly RecentBuyer[]>(() =>
+    sortBuyersByActivity(ledgerStore.getState().view?.buyers ?? new Map()),
+  );
+  const promoteBuyer = useCallback(
+    (buyerId: string) =>
+      setBuyers(current => promoteRecentBuyer(current, buyerId)),
+    [],
+  );
+
+  useEffect(() => {
+    function reconcileBuyers(): void {
+      const {view} = ledgerStore.getState();
+      setBuyers(current =>
+        view ? reconcileRecentBuyers(current, view.buyers) : current,
+      );
+    }
+    reconcileBuyers();
+    // Only a pull or a new buyer can change the list, so a save does not scan it.
+    return ledgerStore.subscribe(({confirmed, view}, previous) => {
+      if (
+        confirmed?.buyers !== previous.confirmed?.buyers ||
+        view?.buyers.size !== previous.view?.buyers.size
+      ) {
+        reconcileBuyers();
+      }
+    });
+  }, [ledgerStore]);
+
+  useEffect(
+    () =>
+      checkout.store.subscribe(({lastSavedDraft}, previous) => {
+        if (
+          lastSavedDraft !== previous.lastSavedDraft &&
+          lastSavedDraft?.buyerId
+        ) {
+          promoteBuyer(lastSavedDraft.buyerId);
+        }
+      }),
+    [checkout, promoteBuyer],
+  );
+
+  return {buyers, promoteBuyer};
+}

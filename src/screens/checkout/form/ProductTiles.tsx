@@ -1,0 +1,130 @@
+import {useState, type JSX} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {Text} from '../../../components/Text';
+import {colors} from '../../../constants/colors';
+import {spacing} from '../../../constants/spacing';
+import {useLedger} from '../../../hooks/useLedger';
+import {combinePrices} from '../../../ledger/productChoices';
+import type {ProductChoice} from '../../../ledger/saleDraft';
+import {addLine} from '../../../store/saleFormActions';
+import {ProductSheet} from '../sheets/ProductSheet';
+import {useCheckoutLayout} from '../useCheckoutLayout';
+import {useDraftBuyer, useFormStore, useSaleForm} from '../useSaleForm';
+import {ProductTile} from './ProductTile';
+
+const GRID_TILE_COUNT = 7;
+const ROW_TILE_COUNT = 10;
+
+export function ProductTiles(): JSX.Element {
+  const buyerId = useSaleForm(({draft}) => draft.buyerId);
+  return <BuyerProductTiles key={String(buyerId)} />;
+}
+
+function BuyerProductTiles(): JSX.Element {
+  const {t} = useTranslation();
+  const {isSpacious} = useCheckoutLayout();
+  const store = useFormStore();
+  const buyerPrices = useDraftBuyer()?.lastPrices ?? [];
+  const businessPrices = useLedger(view => view.productPrices);
+  const prices = combinePrices(buyerPrices, businessPrices);
+  // Another device's sale may append a tile, but never moves or reprices one under a finger.
+  const [initialPrices] = useState(prices);
+  const tilePrices = combinePrices(initialPrices, prices).slice(
+    0,
+    isSpacious ? GRID_TILE_COUNT : ROW_TILE_COUNT,
+  );
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasTiles = tilePrices.length > 0;
+
+  function addProduct(choice: ProductChoice): void {
+    addLine(store, choice);
+  }
+
+  const otherButton = (
+    <Button
+      label={t(hasTiles ? 'checkout.products.other' : 'checkout.products.add')}
+      icon="plus"
+      variant="dashed"
+      onPress={() => setIsSheetOpen(true)}
+      style={[styles.otherButton, isSpacious && styles.gridTile]}
+    />
+  );
+  const grid = (
+    <View style={styles.gridArea}>
+      <Text variant="caption" color="textMuted" style={styles.caption}>
+        {t(
+          buyerPrices.length > 0
+            ? 'checkout.products.buyerPrices'
+            : 'checkout.products.businessPrices',
+        )}
+      </Text>
+      <View style={styles.grid}>
+        {tilePrices.map(price => (
+          <View key={price.product} style={styles.gridCell}>
+            <ProductTile
+              price={price}
+              onPress={addProduct}
+              sizeStyle={styles.gridTile}
+            />
+          </View>
+        ))}
+        <View style={styles.gridCell}>{otherButton}</View>
+      </View>
+    </View>
+  );
+  const row = (
+    <View
+      style={[
+        styles.rowArea,
+        hasTiles && styles.row,
+        isSpacious && styles.spaciousRowArea,
+      ]}>
+      {hasTiles && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.row}>
+          {tilePrices.map(price => (
+            <ProductTile
+              key={price.product}
+              price={price}
+              onPress={addProduct}
+            />
+          ))}
+        </ScrollView>
+      )}
+      {otherButton}
+    </View>
+  );
+  return (
+    <>
+      {isSpacious && hasTiles ? grid : row}
+      {isSheetOpen && (
+        <ProductSheet
+          prices={prices}
+          onSelect={addProduct}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  gridArea: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
+  caption: {paddingHorizontal: spacing.xs, paddingBottom: 2},
+  grid: {flexDirection: 'row', flexWrap: 'wrap'},
+  gridCell: {width: '25%', padding: spacing.xs},
+  gridTile: {flexGrow: 1, minHeight: 56},
+  rowArea: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 5,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+  spaciousRowArea: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+  row: {flexDirection: 'row', gap: 6},
+  otherButton: {gap: 2, paddingLeft: 6, paddingRight: 10},
+});

@@ -1,0 +1,112 @@
+import type {JSX} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {Icon} from '../../../components/Icon';
+import {Text} from '../../../components/Text';
+import {TotalBar} from '../../../components/TotalBar';
+import {Touchable} from '../../../components/Touchable';
+import {sizes, spacing} from '../../../constants/spacing';
+import {calculateDraftAdjustment} from '../../../ledger/draftAmounts';
+import {formatYuan} from '../../../ledger/money';
+import {
+  focusField,
+  focusNextField,
+  resetTotal,
+} from '../../../store/saleFormActions';
+import {useCheckoutLayout} from '../useCheckoutLayout';
+import {useDraftAmounts, useFormStore, useSaleForm} from '../useSaleForm';
+import {TotalField} from './TotalField';
+
+/** `isExpandable` adds the control that shows the phone's payment fields. */
+export function SaleTotalBar({
+  isExpandable,
+}: {
+  isExpandable: boolean;
+}): JSX.Element {
+  const {t} = useTranslation();
+  const {isPhone, isShort} = useCheckoutLayout();
+  const store = useFormStore();
+  const isOverridden = useSaleForm(
+    ({draft}) => calculateDraftAdjustment(draft) !== null,
+  );
+  const isExpanded = useSaleForm(({focus}) => focus.field === 'tendered');
+  const isCompact = isPhone || isShort;
+  return (
+    <TotalBar style={[styles.bar, isCompact && styles.compactBar]}>
+      <TotalField isCompact={isCompact} />
+      {isOverridden && (
+        <Button
+          label={t('checkout.total.reset')}
+          icon="restore"
+          isIconOnly
+          variant="inversePlain"
+          onPress={() => resetTotal(store)}
+        />
+      )}
+      {isExpandable && (
+        <Touchable
+          aria-label={t('checkout.payment.details')}
+          aria-expanded={isExpanded}
+          onPress={() =>
+            isExpanded
+              ? focusNextField(store)
+              : focusField(store, {field: 'tendered'})
+          }
+          style={styles.expander}>
+          <PaymentSummary />
+          <Icon
+            name={isExpanded ? 'chevron-down' : 'chevron-up'}
+            size={24}
+            color="onBrand"
+          />
+        </Touchable>
+      )}
+      {isCompact && !isExpandable && <PaymentSummary />}
+    </TotalBar>
+  );
+}
+
+/** The last two steps of deposit, payment, and debt or change. The last one is emphasized. */
+function PaymentSummary(): JSX.Element {
+  const {t} = useTranslation();
+  const {depositUsed, paidNow, outstanding, change} = useDraftAmounts();
+  const steps = (
+    [
+      {labelKey: 'depositUsed', fen: depositUsed},
+      {labelKey: 'paid', fen: paidNow},
+      {labelKey: 'owes', fen: outstanding},
+      {labelKey: 'changeDue', fen: change},
+    ] as const
+  )
+    .filter(({fen}) => fen > 0)
+    .slice(-2);
+  return (
+    <View style={styles.summary}>
+      {steps.map(({labelKey, fen}, index) => {
+        const isLast = index === steps.length - 1;
+        return (
+          <Text
+            key={labelKey}
+            variant={isLast ? 'bodyBold' : 'caption'}
+            color={isLast ? 'accent' : 'onBrandMuted'}
+            align="right">
+            {t(`checkout.payment.${labelKey}`, {amount: formatYuan(fen)})}
+          </Text>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {gap: 0, paddingRight: spacing.sm},
+  compactBar: {minHeight: 0, paddingLeft: spacing.xs, paddingVertical: 2},
+  expander: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  summary: {flex: 1, paddingRight: spacing.xs},
+});
