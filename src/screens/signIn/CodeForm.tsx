@@ -1,11 +1,12 @@
 import {useMutation} from '@tanstack/react-query';
-import {useState, type JSX} from 'react';
+import {useEffect, useState, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {BackHandler, StyleSheet, View} from 'react-native';
 import {getRetryAfterSeconds, hasErrorCode} from '../../api/errors';
 import {Button} from '../../components/Button';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
+import {showToast} from '../../components/Toast';
 import {spacing} from '../../constants/spacing';
 import {typography} from '../../constants/typography';
 import {useAppServices} from '../../hooks/useServices';
@@ -18,11 +19,13 @@ const RESEND_INTERVAL_SECONDS = 60;
 
 interface CodeFormProps {
   contact: string;
+  initialResendSeconds?: number;
   onChangeContact(): void;
 }
 
 export function CodeForm({
   contact,
+  initialResendSeconds = RESEND_INTERVAL_SECONDS,
   onChangeContact,
 }: CodeFormProps): JSX.Element {
   const {t} = useTranslation();
@@ -30,19 +33,36 @@ export function CodeForm({
   const [code, setCode] = useState('');
   const [isIncomplete, setIsIncomplete] = useState(false);
   const cooldown = useCountdown();
-  const resendDelay = useCountdown(RESEND_INTERVAL_SECONDS);
+  const resendDelay = useCountdown(initialResendSeconds);
+  // A Chinese keyboard can type full-width digits, and a pasted code can contain spaces.
+  const digits = code.normalize('NFKC').replace(/\s/g, '');
   const verification = useMutation({
-    mutationFn: () => auth.signIn(contact, code.trim()),
+    mutationFn: () => auth.signIn(contact, digits),
     onError: error => cooldown.start(getRetryAfterSeconds(error)),
   });
   const resend = useMutation({
     mutationFn: () => auth.requestCode(contact),
-    onSuccess: () => resendDelay.start(RESEND_INTERVAL_SECONDS),
+    onSuccess() {
+      resendDelay.start(RESEND_INTERVAL_SECONDS);
+      handleChange('');
+      showToast(t('signIn.codeResent'));
+    },
     onError: error => resendDelay.start(getRetryAfterSeconds(error)),
   });
   const isRefused = hasErrorCode(verification.error, 'invalid_code');
   const refusalMessage = isRefused ? t('errors.api.invalid_code') : undefined;
   const resendSeconds = resendDelay.remainingSeconds;
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onChangeContact();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [onChangeContact]);
 
   function handleChange(text: string): void {
     setCode(text);
@@ -51,10 +71,10 @@ export function CodeForm({
   }
 
   function submitCode(): void {
-    if (CODE_PATTERN.test(code.trim())) {
-      verification.mutate();
-    } else {
+    if (!CODE_PATTERN.test(digits)) {
       setIsIncomplete(true);
+    } else if (!verification.isPending) {
+      verification.mutate();
     }
   }
 

@@ -14,13 +14,14 @@ import {useCountdown} from './useCountdown';
 interface ContactFormProps {
   contact: string;
   onContactChange(contact: string): void;
-  onCodeSent(): void;
+  /** `resendSeconds` is the remaining rate limit, if no new code was sent. */
+  onEnterCode(resendSeconds?: number): void;
 }
 
 export function ContactForm({
   contact,
   onContactChange,
-  onCodeSent,
+  onEnterCode,
 }: ContactFormProps): JSX.Element {
   const {t} = useTranslation();
   const {auth} = useAppServices();
@@ -31,7 +32,7 @@ export function ContactForm({
   const [isMissing, setIsMissing] = useState(false);
   const request = useMutation({
     mutationFn: () => auth.requestCode(contact.trim()),
-    onSuccess: onCodeSent,
+    onSuccess: () => onEnterCode(),
     onError: error => cooldown.start(getRetryAfterSeconds(error)),
   });
   const isInvalid =
@@ -78,6 +79,7 @@ export function ContactForm({
       <SignInNotice
         error={isInvalid ? null : request.error}
         cooldownSeconds={cooldown.remainingSeconds}
+        cooldownKey="signIn.sendLimit"
         onRetry={submitContact}
       />
       <Button
@@ -88,6 +90,13 @@ export function ContactForm({
         disabled={cooldown.remainingSeconds > 0}
         onPress={submitContact}
       />
+      {hasErrorCode(request.error, 'rate_limited') && (
+        <Button
+          label={t('signIn.enterExistingCode')}
+          icon="shield-key-outline"
+          onPress={() => onEnterCode(cooldown.remainingSeconds)}
+        />
+      )}
     </>
   );
 }

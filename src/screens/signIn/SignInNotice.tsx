@@ -9,12 +9,14 @@ interface SignInNoticeProps {
   /** An error that belongs to no field. */
   error: unknown;
   cooldownSeconds: number;
+  cooldownKey?: 'signIn.cooldown' | 'signIn.sendLimit';
   onRetry(): void;
 }
 
 export function SignInNotice({
   error,
   cooldownSeconds,
+  cooldownKey = 'signIn.cooldown',
   onRetry,
 }: SignInNoticeProps): JSX.Element | null {
   const {t} = useTranslation();
@@ -24,7 +26,7 @@ export function SignInNotice({
       <Notice
         tone="warning"
         icon="timer-sand"
-        message={t('signIn.cooldown', {time: formatCountdown(cooldownSeconds)})}
+        message={t(cooldownKey, {time: formatCountdown(cooldownSeconds)})}
       />
     );
   }

@@ -15,7 +15,9 @@ export function SignInScreen(): JSX.Element {
   const {isLandscape} = useLayout();
   const insets = useSafeAreaInsets();
   const [contact, setContact] = useState('');
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const [codeStep, setCodeStep] = useState<{resendSeconds?: number} | null>(
+    null,
+  );
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -36,16 +38,17 @@ export function SignInScreen(): JSX.Element {
             {paddingBottom: insets.bottom + spacing.xl},
           ]}>
           <View style={styles.form}>
-            {isCodeSent ? (
+            {codeStep ? (
               <CodeForm
                 contact={contact.trim()}
-                onChangeContact={() => setIsCodeSent(false)}
+                initialResendSeconds={codeStep.resendSeconds}
+                onChangeContact={() => setCodeStep(null)}
               />
             ) : (
               <ContactForm
                 contact={contact}
                 onContactChange={setContact}
-                onCodeSent={() => setIsCodeSent(true)}
+                onEnterCode={resendSeconds => setCodeStep({resendSeconds})}
               />
             )}
           </View>
