@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 
-interface AsyncResource<Value> {
+export interface AsyncResource<Value> {
   value?: Value;
   error?: unknown;
   retry(): void;

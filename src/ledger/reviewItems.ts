@@ -1,9 +1,15 @@
 import type {ReviewItem} from '../api/generated';
+import type {LedgerRows} from '../types/ledger';
 import type {Operation, QueueEntry} from '../types/queue';
-import {getBuyerId, getTruckloadId} from './operations';
+import {getBuyerId, getOperationName, getTruckloadId} from './operations';
 import {hasRequestShape} from './requestShapes';
 
 export type ReviewOperation = Exclude<Operation, {type: 'print_event'}>;
+
+export type NamedOperation = Extract<
+  Operation,
+  {type: 'buyer' | 'truckload' | 'settlement_line'}
+>;
 
 /** Returns null if the stored request, which the server never validated, has no usable shape. */
 export function parseReviewItem(item: ReviewItem): ReviewOperation | null {
@@ -35,10 +41,34 @@ export function findPrerequisiteItem(
   operation: Operation | null,
   pendingItems: ReadonlyMap<string, ReviewItem>,
 ): ReviewItem | undefined {
-  return (
-    pendingItems.get(getBuyerId(operation) ?? '') ??
-    pendingItems.get(getTruckloadId(operation) ?? '')
-  );
+  return [getBuyerId(operation), getTruckloadId(operation)]
+    .map(id => pendingItems.get(id ?? ''))
+    .find(item => item && parseReviewItem(item));
+}
+
+/** Returns null for a settled or deleted truckload, which the device does not cache. */
+export function findTruckloadPlate(
+  truckloadId: string,
+  {openTruckloads, pendingReviewItems}: LedgerRows,
+): string | null {
+  const item = pendingReviewItems.get(truckloadId);
+  return item
+    ? getOperationName(parseReviewItem(item))
+    : (openTruckloads.get(truckloadId)?.plate ?? null);
+}
+
+export function buildRenamedRequest(
+  {type, request}: NamedOperation,
+  name: string,
+): NamedOperation['request'] {
+  switch (type) {
+    case 'buyer':
+      return {...request, name};
+    case 'truckload':
+      return {...request, plate: name};
+    case 'settlement_line':
+      return {...request, label: name};
+  }
 }
 
 /** Counts the buyer's records in review on the server or rejected on this device, each once. */

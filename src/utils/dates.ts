@@ -33,6 +33,11 @@ export function formatTime(instant: Instant): string {
   return format(convertToBusinessTime(instant), 'HH:mm');
 }
 
+/** Formats an hour of the day, 0 to 23, as "03:00". */
+export function formatHour(hour: number): string {
+  return `${String(hour).padStart(2, '0')}:00`;
+}
+
 export function formatDateTime(instant: Instant): string {
   return format(convertToBusinessTime(instant), `${ISO_DATE_FORMAT} HH:mm`);
 }

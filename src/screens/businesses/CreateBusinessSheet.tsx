@@ -43,6 +43,7 @@ export function CreateBusinessSheet({
     <Sheet
       title={t('businesses.create')}
       isLocked={creation.isPending}
+      hasUnsavedChanges={name.isDirty || ownerName.isDirty}
       onClose={onClose}>
       <TextField label={t('businesses.name')} {...name.inputProps} />
       <TextField

@@ -1,6 +1,13 @@
 import type {JSX} from 'react';
+import {useTranslation} from 'react-i18next';
 import {BusinessScreen} from '../common/BusinessScreen';
+import {BusinessDetailsPane} from './BusinessDetailsPane';
 
 export function BusinessDetailsScreen(): JSX.Element {
-  return <BusinessScreen title="BusinessDetails">{null}</BusinessScreen>;
+  const {t} = useTranslation();
+  return (
+    <BusinessScreen title={t('settings.business.title')}>
+      <BusinessDetailsPane />
+    </BusinessScreen>
+  );
 }

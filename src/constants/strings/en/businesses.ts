@@ -14,6 +14,8 @@ export const businesses = {
   current: 'Current',
   checkInvites: 'Check for invites',
   noInvites: 'No invites for you yet',
+  inviteCancelled:
+    'This invite was cancelled. Ask the Owner to invite you again.',
   storedOnly:
     "Couldn't update this list. Businesses already on this device still open.",
   removed:

@@ -2,10 +2,10 @@ export const settings = {
   printerSummary: 'Printer, paper and receipt text',
   memberCount_one: '1 member',
   memberCount_other: '{{count}} members',
-  reviewSummary: "Records that couldn't be posted",
+  reviewSummary: 'Records not posted',
   businessSummary: 'Name and trading day',
   switchSummary: 'Your businesses and invites',
-  signedInAs: 'Signed-in account',
+  signedInAs: 'Signed in as',
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
@@ -17,6 +17,8 @@ export const settings = {
   },
   business: {
     title: 'Business details',
+    clerkNotice: 'Only the Owner can change these details.',
+    offlineNotice: 'Offline. Changing these details needs a connection.',
     general: 'General',
     rename: 'Rename',
     renameTitle: 'Rename business',

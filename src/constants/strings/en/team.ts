@@ -6,7 +6,6 @@ export const team = {
   currentUser: '{{name}} (you)',
   invite: 'Invite',
   inviteTitle: 'Invite to your team',
-  contact: 'Phone number or e-mail',
   contactHint:
     'No message is sent. They sign in to Stallbook with this and accept the invite.',
   duplicateContact: 'This person is already invited or on your team',
@@ -24,9 +23,13 @@ export const team = {
     'A business needs at least one Owner. Make someone else an Owner before you step down or leave.',
   selfDemotion: 'Only another Owner can make you an Owner again.',
   saved: 'Changes saved',
+  account: 'Account',
+  remove: 'Remove from team',
+  cancelInvite: 'Cancel invite',
+  clerkNotice: 'Only the Owner can change the team.',
+  offlineNotice: 'Offline. Changing the team needs a connection.',
   removal: {
     active: {
-      action: 'Remove from team',
       title: 'Remove {{name}}?',
       message:
         'They lose access to this business, and their records stay. Let them sync first: anything unsent waits on their device until another member signs in there.',
@@ -34,7 +37,6 @@ export const team = {
       done: '{{name}} was removed',
     },
     invited: {
-      action: 'Cancel invite',
       title: 'Cancel the invite for {{name}}?',
       message: 'They can no longer join, unless you invite them again.',
       confirm: 'Cancel invite',

@@ -17,6 +17,7 @@ export const businesses: ChineseStrings<typeof english> = {
   current: '当前',
   checkInvites: '查看新邀请',
   noInvites: '还没有收到邀请',
+  inviteCancelled: '这个邀请已被取消，请老板重新邀请。',
   storedOnly: '列表没能更新。本机打开过的档口照常能进。',
   removed: '你已被移出“{{businessName}}”。需要再加入，请找老板重新邀请。',
   removedUnsynced_other:

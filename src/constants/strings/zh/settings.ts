@@ -17,6 +17,8 @@ export const settings: ChineseStrings<typeof english> = {
   },
   business: {
     title: '档口资料',
+    clerkNotice: '只有老板能修改档口资料。',
+    offlineNotice: '没有网络，联网后才能修改档口资料。',
     general: '基本信息',
     rename: '改名',
     renameTitle: '修改档口名称',
