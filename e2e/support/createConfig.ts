@@ -13,8 +13,8 @@ function findChromium() {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const chromiumPath =
     process.env.CHROMIUM_PATH ??
-    directories
-      .map(directory => path.join(directory, 'chromium'))
+    ['chromium-headless-shell', 'chromium']
+      .flatMap(name => directories.map(directory => path.join(directory, name)))
       .find(existsSync);
   if (!chromiumPath) {
     throw new Error('chromium is not on PATH; install it or set CHROMIUM_PATH');
