@@ -12,6 +12,7 @@ import {
   type ReportFilters,
 } from '../ledger/localReport';
 import type {DisplayRecord, LedgerRecord} from '../types/ledger';
+import {loadNextPage} from './loadNextPage';
 import {useLedger, useLedgerState} from './useLedger';
 import {useBusinessServices} from './useServices';
 
@@ -71,15 +72,7 @@ export function useReport(tab: ReportTab, filters: ReportFilters): ReportQuery {
     isLoading: query.isPending,
     error: query.error,
     hasNextPage: query.hasNextPage,
-    loadNextPage() {
-      if (query.hasNextPage && !query.isFetchingNextPage) {
-        // A refetch that is under way ignores this call, so wait for it and ask again.
-        const refetch = query.isFetching
-          ? query.refetch({cancelRefetch: false})
-          : Promise.resolve();
-        refetch.then(() => query.fetchNextPage({cancelRefetch: false}));
-      }
-    },
+    loadNextPage: () => loadNextPage(query),
     reload: () => query.refetch(),
   };
 }

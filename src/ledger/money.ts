@@ -36,3 +36,8 @@ export function formatMoney(fen: number): string {
 export function formatYuan(fen: number): string {
   return formatWithSymbol(fen, '¥');
 }
+
+/** Formats a change of a balance: 5000 is "+50.00". */
+export function formatSignedMoney(fen: number): string {
+  return `${fen > 0 ? '+' : ''}${formatMoney(fen)}`;
+}
