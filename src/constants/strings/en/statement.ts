@@ -1,1 +1,23 @@
-export const statement = {};
+export const statement = {
+  title: 'Statement',
+  period: 'Period',
+  debtAdded: 'New debt',
+  debtCleared: 'Repaid or credited',
+  closingDebt: 'Closing debt',
+  closingDeposit: 'Closing deposit',
+  debtChange: 'Debt change',
+  runningDebt: 'Balance',
+  noMovements: 'No records in this range',
+  paidNow: 'Paid now',
+  paidOut: 'Paid back',
+  tooLong: 'Too many records for one statement',
+  tooLongHint: 'Choose a shorter date range.',
+  chooseDates: 'Choose dates',
+  reminder: {
+    action: 'Remind',
+    title: 'Payment reminder',
+    share: 'Share text',
+    noDebt: '{{buyerName}} owes nothing, so there is no need for a reminder.',
+    text: 'Hello {{buyerName}}, this is {{businessName}}. As of {{date}}, your balance due is {{debt}}. Please settle it when convenient. Thank you for your business!',
+  },
+};

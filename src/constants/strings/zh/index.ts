@@ -4,6 +4,7 @@ import {buyers} from './buyers';
 import {checkout} from './checkout';
 import {common} from './common';
 import {dailySummary} from './dailySummary';
+import {documents} from './documents';
 import {errors} from './errors';
 import {payments} from './payments';
 import {printing} from './printing';
@@ -26,6 +27,7 @@ export const zh = {
   checkout,
   common,
   dailySummary,
+  documents,
   errors,
   payments,
   printing,
