@@ -1,0 +1,35 @@
+import {render, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
+import {App} from '../App';
+import {Account} from './server/Account';
+import {TestDevice} from './TestDevice';
+
+export const WINDOW_SIZES = {
+  landscapeTablet: {width: 1280, height: 800},
+  portraitTablet: {width: 800, height: 1280},
+  phone: {width: 390, height: 844},
+};
+
+interface RenderOptions {
+  /** Defaults to the Owner of a new, empty business. */
+  account?: Account;
+  /** Defaults to a new device on which `account` is signed in. */
+  device?: TestDevice;
+  windowSize?: {width: number; height: number};
+}
+
+/** Mounts the real app on `device`, without waiting for its first screen. */
+export function mountApp(device: TestDevice, windowSize = WINDOW_SIZES.landscapeTablet): void {
+  const metrics = {...windowSize, scale: 1, fontScale: 1};
+  Dimensions.set({window: metrics, screen: metrics});
+  render(<App dependencies={device.dependencies} />);
+}
+
+/** Mounts the real app in English, signed in to a business, and waits for its sections. */
+export async function renderApp(options: RenderOptions = {}) {
+  const account = options.account ?? (await Account.createOwner());
+  const device = options.device ?? TestDevice.createSignedIn(account);
+  mountApp(device, options.windowSize);
+  await screen.findByRole('tab', {name: 'Checkout'});
+  return {account, device};
+}
