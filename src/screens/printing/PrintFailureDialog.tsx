@@ -26,7 +26,7 @@ export function PrintFailureDialog({
     <Dialog
       title={t('printing.status.failed')}
       message={hasRecord ? t('printing.recordsAreSaved') : undefined}
-      closeLabel={t('common.close')}
+      closeLabel={t('printing.later')}
       onClose={onClose}
       actions={[
         {

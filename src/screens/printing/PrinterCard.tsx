@@ -113,10 +113,10 @@ function ChosenPrinterCard({
             {target.name}
           </Text>
           <Text variant="caption" color="textMuted">
-            {t(`printing.transport.${target.transport}`)} ·{' '}
-            <Text variant="captionBold" color={tones[tone].text}>
-              {t(`printing.status.${status}`)}
-            </Text>
+            {t(`printing.transport.${target.transport}`)}
+          </Text>
+          <Text variant="captionBold" color={tones[tone].text}>
+            {t(`printing.status.${status}`)}
           </Text>
         </View>
         {menu}
@@ -137,7 +137,7 @@ function ChosenPrinterCard({
         />
         <DocumentPrintButton
           label={t('printing.testPrint')}
-          title={t('printing.testPrint')}
+          title={t('receipts.test.title')}
           buildDocument={() => buildTestReceipt(business, columnCount, t)}
           hasFailureDialog={false}
           variant="primary"

@@ -17,11 +17,15 @@ export function buildHeader(
 ): ReceiptBlock[] {
   return [
     {type: 'text', text: business.name, align: 'center', emphasis: 'large'},
-    ...includeIf(business.receiptHeader !== '', {
-      type: 'text',
-      text: business.receiptHeader,
-      align: 'center',
-    }),
+    ...includeIf(
+      business.receiptHeader !== '',
+      {
+        type: 'text',
+        text: business.receiptHeader,
+        align: 'center',
+      },
+      BLANK_LINE,
+    ),
     {type: 'text', text: title, align: 'center', emphasis: 'bold'},
   ];
 }

@@ -23,7 +23,7 @@ export function buildTestReceipt(
   t: TFunction,
 ): ReceiptDocument {
   return [
-    ...buildHeader(business, t('printing.testPrint')),
+    ...buildHeader(business, t('receipts.test.title')),
     BLANK_LINE,
     {
       type: 'row',

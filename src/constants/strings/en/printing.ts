@@ -5,6 +5,7 @@ export const printing = {
   toggle: 'Print receipt',
   print: 'Print',
   reprint: 'Reprint',
+  later: 'Later',
   dismiss: 'Dismiss',
   openSystemSettings: 'Open settings',
   testPrint: 'Test print',

@@ -41,6 +41,7 @@ export const receipts = {
   provisionalNotice: 'Not synced yet. The number and balances are provisional.',
   signature: 'Buyer signature:',
   test: {
+    title: 'Test page',
     columnCount: 'Columns',
     rulerHint:
       'Each ruler line above must fill exactly one line. If it wraps or falls short, change the paper width.',

@@ -6,6 +6,7 @@ export const printing: ChineseStrings<typeof english> = {
   toggle: '打印小票',
   print: '打印',
   reprint: '补打',
+  later: '等会儿再打',
   dismiss: '不打了',
   openSystemSettings: '去系统设置',
   testPrint: '打印测试页',

@@ -45,6 +45,7 @@ export const receipts: ChineseStrings<typeof english> = {
   provisionalNotice: '本单还没同步，单号和余额以同步后的为准。',
   signature: '客户签字:',
   test: {
+    title: '测试页',
     columnCount: '每行字符数',
     rulerHint: '上面的标尺应正好占满一行。换行或没占满，请改纸宽。',
     chineseSample: '中文 张三 阿堃',
