@@ -25,7 +25,7 @@ function findChromium() {
 /** Runs a production build of the preview against the real server on a new database. */
 export function createConfig({hasDemoData, ...overrides}) {
   const serverOptions = [
-    `--port ${API_PORT}`,
+    `--quiet --port ${API_PORT}`,
     `--database-name stallbook_e2e_${API_PORT} --reset`,
     hasDemoData ? '' : '--no-demo-data',
   ];

@@ -22,6 +22,7 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("--database-name", help="replaces the database name in DATABASE_URL")
     parser.add_argument("--reset", action="store_true", help="drop --database-name first")
     parser.add_argument("--no-demo-data", action="store_true", help="seed no demo businesses")
+    parser.add_argument("--quiet", action="store_true", help="log only warnings and errors")
     arguments = parser.parse_args()
     if arguments.reset and not arguments.database_name:
         parser.error("--reset requires --database-name, so that dev data is never dropped")
@@ -53,6 +54,8 @@ def set_up_database(arguments: argparse.Namespace) -> str:
 def main() -> None:
     arguments = parse_arguments()
     configure_logging()
+    if arguments.quiet:
+        logging.disable(logging.INFO)
     check_port_is_free(arguments.host, arguments.port)
     database_url = set_up_database(arguments)
     if not arguments.no_demo_data:
