@@ -13,12 +13,16 @@ export class MemoryStorage implements KeyValueStorage {
 
   async getMany(keys: string[]): Promise<Record<string, string | null>> {
     throwIfMatching(keys, this.failingReadPrefix);
-    return Object.fromEntries(keys.map(key => [key, this.values.get(key) ?? null]));
+    return Object.fromEntries(
+      keys.map(key => [key, this.values.get(key) ?? null]),
+    );
   }
 
   async setMany(entries: Record<string, string>): Promise<void> {
     throwIfMatching(Object.keys(entries), this.failingWritePrefix);
-    Object.entries(entries).forEach(([key, text]) => this.values.set(key, text));
+    Object.entries(entries).forEach(([key, text]) =>
+      this.values.set(key, text),
+    );
   }
 
   async removeMany(keys: string[]): Promise<void> {

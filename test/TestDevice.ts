@@ -2,6 +2,7 @@ import {storageKeys} from '../src/storage/keys';
 import type {Session} from '../src/store/sessionStore';
 import type {AppDependencies} from '../src/types/dependencies';
 import {DEVICE_ID} from './factories';
+import {FakePrinter} from './FakePrinter';
 import {MemoryStorage} from './MemoryStorage';
 import type {Account} from './server/Account';
 import {API_BASE_URL, FakeNetwork} from './server/FakeNetwork';
@@ -11,6 +12,7 @@ import type {InMemoryServer} from './server/InMemoryServer';
 export class TestDevice {
   readonly storage = new MemoryStorage();
   readonly network: FakeNetwork;
+  readonly printer = new FakePrinter();
   readonly files = {
     pickSpreadsheet: jest.fn().mockResolvedValue(null),
     shareFile: jest.fn().mockResolvedValue(undefined),
@@ -28,6 +30,7 @@ export class TestDevice {
       storage: this.storage,
       network: this.network.adapter,
       files: this.files,
+      printer: this.printer,
       device: {
         getDeviceId: async () => deviceId,
         getLanguage: () => 'en',
@@ -40,9 +43,15 @@ export class TestDevice {
   }
 
   /** Returns a device on which `account` has signed in and selected its business. */
-  static createSignedIn({server, user, business}: Account, deviceId?: string): TestDevice {
+  static createSignedIn(
+    {server, user, business}: Account,
+    deviceId?: string,
+  ): TestDevice {
     const device = new TestDevice(server, deviceId);
-    const session: Session = {...server.sessions.startSession(user.contact), business};
+    const session: Session = {
+      ...server.sessions.startSession(user.contact),
+      business,
+    };
     device.storage.values.set(storageKeys.session, JSON.stringify(session));
     return device;
   }

@@ -19,7 +19,10 @@ interface RenderOptions {
 }
 
 /** Mounts the real app on `device`, without waiting for its first screen. */
-export function mountApp(device: TestDevice, windowSize = WINDOW_SIZES.landscapeTablet): void {
+export function mountApp(
+  device: TestDevice,
+  windowSize = WINDOW_SIZES.landscapeTablet,
+): void {
   const metrics = {...windowSize, scale: 1, fontScale: 1};
   Dimensions.set({window: metrics, screen: metrics});
   render(<App dependencies={device.dependencies} />);

@@ -1,7 +1,10 @@
 import type {AxiosResponse, InternalAxiosRequestConfig} from 'axios';
 import {createFaultyNetwork, type NetworkMode} from '../../dev/faultyNetwork';
 import {ApiError} from '../../src/api/errors';
-import type {SocketConnection, SocketHandlers} from '../../src/types/dependencies';
+import type {
+  SocketConnection,
+  SocketHandlers,
+} from '../../src/types/dependencies';
 import type {InMemoryServer} from './InMemoryServer';
 import {buildHttpError, buildResponse, type Interceptor} from './interceptors';
 
@@ -35,24 +38,36 @@ export class FakeNetwork {
   }
 
   /** Intercepts matching requests until the returned function is called. '' matches all. */
-  interceptRequests(requestLinePrefix: string, interceptor: Interceptor): () => void {
+  interceptRequests(
+    requestLinePrefix: string,
+    interceptor: Interceptor,
+  ): () => void {
     const interception = {requestLinePrefix, interceptor};
     this.interceptions.add(interception);
     return () => this.interceptions.delete(interception);
   }
 
-  interceptNextRequest(requestLinePrefix: string, interceptor: Interceptor): void {
-    const stopIntercepting = this.interceptRequests(requestLinePrefix, (config, forwardRequest) => {
-      stopIntercepting();
-      return interceptor(config, forwardRequest);
-    });
+  interceptNextRequest(
+    requestLinePrefix: string,
+    interceptor: Interceptor,
+  ): void {
+    const stopIntercepting = this.interceptRequests(
+      requestLinePrefix,
+      (config, forwardRequest) => {
+        stopIntercepting();
+        return interceptor(config, forwardRequest);
+      },
+    );
   }
 
   countRequests(requestLinePrefix: string): number {
-    return this.requestLines.filter(line => line.startsWith(requestLinePrefix)).length;
+    return this.requestLines.filter(line => line.startsWith(requestLinePrefix))
+      .length;
   }
 
-  private sendRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+  private sendRequest(
+    config: InternalAxiosRequestConfig,
+  ): Promise<AxiosResponse> {
     const url = new URL(config.url ?? '');
     const method = String(config.method).toUpperCase();
     const requestLine = `${method} ${url.pathname}`;
@@ -64,16 +79,25 @@ export class FakeNetwork {
           method,
           url,
           body: config.data && JSON.parse(config.data),
-          accessToken: String(config.headers.Authorization).replace('Bearer ', ''),
-          businessId: BUSINESS_ID_PATTERN.exec(url.pathname)?.[1] ?? config.headers['X-Business-Id'],
+          accessToken: String(config.headers.Authorization).replace(
+            'Bearer ',
+            '',
+          ),
+          businessId:
+            BUSINESS_ID_PATTERN.exec(url.pathname)?.[1] ??
+            config.headers['X-Business-Id'],
         });
         return buildResponse(config, body);
       } catch (error) {
         throw error instanceof ApiError ? buildHttpError(config, error) : error;
       }
     };
-    const interception = [...this.interceptions].find(({requestLinePrefix}) => requestLine.startsWith(requestLinePrefix));
-    return interception?.interceptor(config, forwardRequest) ?? forwardRequest();
+    const interception = [...this.interceptions].find(({requestLinePrefix}) =>
+      requestLine.startsWith(requestLinePrefix),
+    );
+    return (
+      interception?.interceptor(config, forwardRequest) ?? forwardRequest()
+    );
   }
 
   private openSocket(url: string, handlers: SocketHandlers): SocketConnection {
@@ -91,7 +115,11 @@ export class FakeNetwork {
     };
     const sendVersion = () => {
       try {
-        const {version} = this.server.runAsMember(businessId, accessToken, ({business}) => business);
+        const {version} = this.server.runAsMember(
+          businessId,
+          accessToken,
+          ({business}) => business,
+        );
         dispatchEvent(() => handlers.onMessage(JSON.stringify({version})));
       } catch {
         dispatchEvent(handlers.onClose);

@@ -9,7 +9,14 @@ import {authRoutes, Sessions} from './Sessions';
 import {Transaction, type BusinessState} from './Transaction';
 import {truckloadRoutes} from './truckloads';
 
-const memberRoutes = [...businessRoutes, ...buyerRoutes, ...recordRoutes, ...truckloadRoutes, ...reviewRoutes, ...queryRoutes];
+const memberRoutes = [
+  ...businessRoutes,
+  ...buyerRoutes,
+  ...recordRoutes,
+  ...truckloadRoutes,
+  ...reviewRoutes,
+  ...queryRoutes,
+];
 
 /**
  * The API in memory, reached through `FakeNetwork`. Routes that it lacks, such as statements and
@@ -28,16 +35,27 @@ export class InMemoryServer {
     }
     const userHandler = findHandler(userRoutes, request);
     if (userHandler) {
-      return userHandler({server: this, user: this.sessions.getUser(request.accessToken)});
+      return userHandler({
+        server: this,
+        user: this.sessions.getUser(request.accessToken),
+      });
     }
     const memberHandler = findHandler(memberRoutes, request);
     if (!memberHandler) {
       throw createApiError('method_not_allowed');
     }
-    return this.runAsMember(request.businessId, request.accessToken, memberHandler);
+    return this.runAsMember(
+      request.businessId,
+      request.accessToken,
+      memberHandler,
+    );
   }
 
-  runAsMember<Result>(businessId: string, accessToken: string, run: (transaction: Transaction) => Result): Result {
+  runAsMember<Result>(
+    businessId: string,
+    accessToken: string,
+    run: (transaction: Transaction) => Result,
+  ): Result {
     const user = this.sessions.getUser(accessToken);
     return this.runTransaction(businessId, user.id, transaction => {
       if (!transaction.findActiveMember()) {
@@ -47,7 +65,11 @@ export class InMemoryServer {
     });
   }
 
-  runTransaction<Result>(businessId: string, userId: string, run: (transaction: Transaction) => Result): Result {
+  runTransaction<Result>(
+    businessId: string,
+    userId: string,
+    run: (transaction: Transaction) => Result,
+  ): Result {
     const state = this.businesses.get(businessId);
     if (!state) {
       throw createApiError('not_a_member');

@@ -15,8 +15,14 @@ export class Sessions {
   private readonly usersByContact = new Map<string, Api.User>();
   private readonly failureCounts = new Map<string, number>();
 
-  startSession(contact: string, refreshToken = generateClientId()): Api.AuthSession {
-    const user = this.usersByContact.get(contact) ?? {id: generateClientId(), contact};
+  startSession(
+    contact: string,
+    refreshToken = generateClientId(),
+  ): Api.AuthSession {
+    const user = this.usersByContact.get(contact) ?? {
+      id: generateClientId(),
+      contact,
+    };
     const accessToken = generateClientId();
     this.usersByContact.set(contact, user);
     this.usersByAccessToken.set(accessToken, user);
@@ -27,7 +33,9 @@ export class Sessions {
   verifyCode({contact, code}: Api.CodeVerification): Api.AuthSession {
     const failureCount = this.failureCounts.get(contact) ?? 0;
     if (failureCount >= MAX_FAILURE_COUNT) {
-      throw createApiError('rate_limited', {retryAfterSeconds: COOLDOWN_SECONDS});
+      throw createApiError('rate_limited', {
+        retryAfterSeconds: COOLDOWN_SECONDS,
+      });
     }
     if (code !== SIGN_IN_CODE) {
       this.failureCounts.set(contact, failureCount + 1);
@@ -54,10 +62,26 @@ function requireUser(user: Api.User | undefined): Api.User {
 }
 
 export const authRoutes = [
-  defineRoute<Api.RequestCodeData, Sessions>('POST', '/auth/request-code', () => undefined),
-  defineRoute<Api.VerifyCodeData, Sessions>('POST', '/auth/verify', (sessions, {body}) => sessions.verifyCode(body)),
-  defineRoute<Api.RefreshSessionData, Sessions>('POST', '/auth/refresh', (sessions, {body}) => sessions.refreshSession(body.refreshToken)),
-  defineRoute<Api.SignOutData, Sessions>('POST', '/auth/sign-out', (sessions, {body}) => {
-    sessions.usersByRefreshToken.delete(body.refreshToken);
-  }),
+  defineRoute<Api.RequestCodeData, Sessions>(
+    'POST',
+    '/auth/request-code',
+    () => undefined,
+  ),
+  defineRoute<Api.VerifyCodeData, Sessions>(
+    'POST',
+    '/auth/verify',
+    (sessions, {body}) => sessions.verifyCode(body),
+  ),
+  defineRoute<Api.RefreshSessionData, Sessions>(
+    'POST',
+    '/auth/refresh',
+    (sessions, {body}) => sessions.refreshSession(body.refreshToken),
+  ),
+  defineRoute<Api.SignOutData, Sessions>(
+    'POST',
+    '/auth/sign-out',
+    (sessions, {body}) => {
+      sessions.usersByRefreshToken.delete(body.refreshToken);
+    },
+  ),
 ];

@@ -49,7 +49,10 @@ export class Transaction {
     return Object.values(this.state.tables[table] ?? {});
   }
 
-  findRow<Name extends TableName>(table: Name, id: string): RowByTable[Name] | undefined {
+  findRow<Name extends TableName>(
+    table: Name,
+    id: string,
+  ): RowByTable[Name] | undefined {
     return this.state.tables[table]?.[id];
   }
 
@@ -61,7 +64,10 @@ export class Transaction {
     return row;
   }
 
-  saveRow<Name extends TableName, Row extends RowByTable[Name]>(table: Name, row: Row): Row {
+  saveRow<Name extends TableName, Row extends RowByTable[Name]>(
+    table: Name,
+    row: Row,
+  ): Row {
     const savedRow = {...row, version: this.version};
     const {tables} = this.state;
     this.state = {
@@ -72,7 +78,11 @@ export class Transaction {
   }
 
   /** Calls `insertRow` unless `clientId` is already stored or reserved by a review item. */
-  insertOnce<Row>(clientId: string, storedRow: Row | undefined, insertRow: () => Row): Row {
+  insertOnce<Row>(
+    clientId: string,
+    storedRow: Row | undefined,
+    insertRow: () => Row,
+  ): Row {
     if (!storedRow && this.findRow('reviewItems', clientId)) {
       throw createApiError('review_item_exists');
     }

@@ -10,7 +10,10 @@ interface UserContext {
   user: Api.User;
 }
 
-function insertInvite(transaction: Transaction, request: Api.InviteCreate): Api.Member {
+function insertInvite(
+  transaction: Transaction,
+  request: Api.InviteCreate,
+): Api.Member {
   return transaction.saveRow('members', {
     id: generateClientId(),
     businessId: transaction.business.id,
@@ -24,8 +27,15 @@ function insertInvite(transaction: Transaction, request: Api.InviteCreate): Api.
   });
 }
 
-function updateMember(transaction: Transaction, memberId: string, changes: object): Api.Member {
-  const member = transaction.saveRow('members', {...transaction.getRow('members', memberId), ...changes});
+function updateMember(
+  transaction: Transaction,
+  memberId: string,
+  changes: object,
+): Api.Member {
+  const member = transaction.saveRow('members', {
+    ...transaction.getRow('members', memberId),
+    ...changes,
+  });
   const hasOwner = transaction
     .listRows('members')
     .some(({role, status}) => role === 'owner' && status === 'active');
@@ -35,11 +45,20 @@ function updateMember(transaction: Transaction, memberId: string, changes: objec
   return member;
 }
 
-function activateMember(transaction: Transaction, memberId: string): Api.Member {
-  return updateMember(transaction, memberId, {userId: transaction.userId, status: 'active'});
+function activateMember(
+  transaction: Transaction,
+  memberId: string,
+): Api.Member {
+  return updateMember(transaction, memberId, {
+    userId: transaction.userId,
+    status: 'active',
+  });
 }
 
-function createBusiness({server, user}: UserContext, request: Api.BusinessCreate): Api.BusinessWithRole {
+function createBusiness(
+  {server, user}: UserContext,
+  request: Api.BusinessCreate,
+): Api.BusinessWithRole {
   const business = {
     id: request.clientId,
     name: request.name,
@@ -53,7 +72,11 @@ function createBusiness({server, user}: UserContext, request: Api.BusinessCreate
   };
   server.businesses.set(business.id, {business, tables: {}});
   return server.runTransaction(business.id, user.id, transaction => {
-    const invite = insertInvite(transaction, {contact: user.contact, role: 'owner', displayName: request.ownerDisplayName});
+    const invite = insertInvite(transaction, {
+      contact: user.contact,
+      role: 'owner',
+      displayName: request.ownerDisplayName,
+    });
     activateMember(transaction, invite.id);
     return {...transaction.business, role: 'owner'};
   });
@@ -69,7 +92,10 @@ function listBusinesses({server, user}: UserContext): Api.BusinessWithRole[] {
 function listInvites({server, user}: UserContext): Api.Invite[] {
   return [...server.businesses.values()].flatMap(({business, tables}) =>
     Object.values(tables.members ?? {})
-      .filter(member => member.status === 'invited' && member.invitedContact === user.contact)
+      .filter(
+        member =>
+          member.status === 'invited' && member.invitedContact === user.contact,
+      )
       .map(member => ({...member, businessName: business.name})),
   );
 }
@@ -79,32 +105,67 @@ function acceptInvite(context: UserContext, memberId: string): Api.Member {
   if (!invite) {
     throw createApiError('not_found');
   }
-  return context.server.runTransaction(invite.businessId, context.user.id, transaction => activateMember(transaction, memberId));
+  return context.server.runTransaction(
+    invite.businessId,
+    context.user.id,
+    transaction => activateMember(transaction, memberId),
+  );
 }
 
 /** Routes that need a signed-in user but no membership. */
 export const userRoutes = [
-  defineRoute<Api.ListBusinessesData, UserContext>('GET', '/businesses', listBusinesses),
-  defineRoute<Api.CreateBusinessData, UserContext>('POST', '/businesses', (context, {body}) => createBusiness(context, body)),
+  defineRoute<Api.ListBusinessesData, UserContext>(
+    'GET',
+    '/businesses',
+    listBusinesses,
+  ),
+  defineRoute<Api.CreateBusinessData, UserContext>(
+    'POST',
+    '/businesses',
+    (context, {body}) => createBusiness(context, body),
+  ),
   defineRoute<Api.ListInvitesData, UserContext>('GET', '/invites', listInvites),
-  defineRoute<Api.AcceptInviteData, UserContext>('POST', '/invites/{memberId}/accept', (context, {path}) => acceptInvite(context, path.memberId)),
+  defineRoute<Api.AcceptInviteData, UserContext>(
+    'POST',
+    '/invites/{memberId}/accept',
+    (context, {path}) => acceptInvite(context, path.memberId),
+  ),
 ];
 
 export const businessRoutes = [
-  defineRoute<Api.UpdateBusinessData>('PATCH', '/businesses/{businessId}', (transaction, {body}) => {
-    transaction.requireOwner();
-    return {...transaction.updateBusiness(body as Partial<Api.Business>), role: 'owner'};
-  }),
-  defineRoute<Api.CreateInviteData>('POST', '/businesses/{businessId}/invites', (transaction, {body}) => {
-    transaction.requireOwner();
-    return insertInvite(transaction, body);
-  }),
-  defineRoute<Api.UpdateMemberData>('PATCH', '/businesses/{businessId}/members/{memberId}', (transaction, {path, body}) => {
-    transaction.requireOwner();
-    return updateMember(transaction, path.memberId, body);
-  }),
-  defineRoute<Api.RemoveMemberData>('DELETE', '/businesses/{businessId}/members/{memberId}', (transaction, {path}) => {
-    transaction.requireOwner();
-    updateMember(transaction, path.memberId, {status: 'removed'});
-  }),
+  defineRoute<Api.UpdateBusinessData>(
+    'PATCH',
+    '/businesses/{businessId}',
+    (transaction, {body}) => {
+      transaction.requireOwner();
+      return {
+        ...transaction.updateBusiness(body as Partial<Api.Business>),
+        role: 'owner',
+      };
+    },
+  ),
+  defineRoute<Api.CreateInviteData>(
+    'POST',
+    '/businesses/{businessId}/invites',
+    (transaction, {body}) => {
+      transaction.requireOwner();
+      return insertInvite(transaction, body);
+    },
+  ),
+  defineRoute<Api.UpdateMemberData>(
+    'PATCH',
+    '/businesses/{businessId}/members/{memberId}',
+    (transaction, {path, body}) => {
+      transaction.requireOwner();
+      return updateMember(transaction, path.memberId, body);
+    },
+  ),
+  defineRoute<Api.RemoveMemberData>(
+    'DELETE',
+    '/businesses/{businessId}/members/{memberId}',
+    (transaction, {path}) => {
+      transaction.requireOwner();
+      updateMember(transaction, path.memberId, {status: 'removed'});
+    },
+  ),
 ];

@@ -7,15 +7,25 @@ import type {Transaction} from './Transaction';
 function saveBuyer(transaction: Transaction, buyer: Api.Buyer): Api.Buyer {
   const duplicate = transaction
     .listRows('buyers')
-    .find(({id, name, deleted}) => id !== buyer.id && !deleted && normalizeName(name) === normalizeName(buyer.name));
+    .find(
+      ({id, name, deleted}) =>
+        id !== buyer.id &&
+        !deleted &&
+        normalizeName(name) === normalizeName(buyer.name),
+    );
   if (duplicate) {
-    throw createApiError('duplicate_buyer_name', {existingBuyerId: duplicate.id});
+    throw createApiError('duplicate_buyer_name', {
+      existingBuyerId: duplicate.id,
+    });
   }
   return transaction.saveRow('buyers', buyer);
 }
 
 /** Ignores opening balances. */
-export function insertBuyer(transaction: Transaction, request: Api.BuyerCreate): Api.Buyer {
+export function insertBuyer(
+  transaction: Transaction,
+  request: Api.BuyerCreate,
+): Api.Buyer {
   return saveBuyer(transaction, {
     id: request.clientId,
     businessId: transaction.business.id,
@@ -43,12 +53,32 @@ function deleteBuyer(transaction: Transaction, buyerId: string): void {
 
 export const buyerRoutes = [
   defineRoute<Api.CreateBuyerData>('POST', '/buyers', (transaction, {body}) =>
-    transaction.insertOnce(body.clientId, transaction.findRow('buyers', body.clientId), () => insertBuyer(transaction, body)),
+    transaction.insertOnce(
+      body.clientId,
+      transaction.findRow('buyers', body.clientId),
+      () => insertBuyer(transaction, body),
+    ),
   ),
-  defineRoute<Api.GetBuyerData>('GET', '/buyers/{buyerId}', (transaction, {path}) => transaction.getRow('buyers', path.buyerId)),
-  defineRoute<Api.UpdateBuyerData>('PATCH', '/buyers/{buyerId}', (transaction, {path, body}) => {
-    const buyer = transaction.getRow('buyers', path.buyerId);
-    return saveBuyer(transaction, {...buyer, ...body, name: body.name ?? buyer.name});
-  }),
-  defineRoute<Api.DeleteBuyerData>('DELETE', '/buyers/{buyerId}', (transaction, {path}) => deleteBuyer(transaction, path.buyerId)),
+  defineRoute<Api.GetBuyerData>(
+    'GET',
+    '/buyers/{buyerId}',
+    (transaction, {path}) => transaction.getRow('buyers', path.buyerId),
+  ),
+  defineRoute<Api.UpdateBuyerData>(
+    'PATCH',
+    '/buyers/{buyerId}',
+    (transaction, {path, body}) => {
+      const buyer = transaction.getRow('buyers', path.buyerId);
+      return saveBuyer(transaction, {
+        ...buyer,
+        ...body,
+        name: body.name ?? buyer.name,
+      });
+    },
+  ),
+  defineRoute<Api.DeleteBuyerData>(
+    'DELETE',
+    '/buyers/{buyerId}',
+    (transaction, {path}) => deleteBuyer(transaction, path.buyerId),
+  ),
 ];

@@ -1,4 +1,8 @@
-import {AxiosError, type AxiosResponse, type InternalAxiosRequestConfig} from 'axios';
+import {
+  AxiosError,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 import type {ApiError} from '../../src/api/errors';
 import {createApiError} from './errors';
 
@@ -8,7 +12,10 @@ export type Interceptor = (
   forwardRequest: () => Promise<AxiosResponse>,
 ) => Promise<AxiosResponse>;
 
-export function buildResponse(config: InternalAxiosRequestConfig, body: unknown): AxiosResponse {
+export function buildResponse(
+  config: InternalAxiosRequestConfig,
+  body: unknown,
+): AxiosResponse {
   return {
     config,
     status: body === undefined ? 204 : 200,
@@ -18,17 +25,29 @@ export function buildResponse(config: InternalAxiosRequestConfig, body: unknown)
   };
 }
 
-export function buildHttpError(config: InternalAxiosRequestConfig, {status, code, message, details}: ApiError): AxiosError {
+export function buildHttpError(
+  config: InternalAxiosRequestConfig,
+  {status, code, message, details}: ApiError,
+): AxiosError {
   const response = {...buildResponse(config, {code, message, details}), status};
-  return new AxiosError(message, AxiosError.ERR_BAD_RESPONSE, config, null, response);
+  return new AxiosError(
+    message,
+    AxiosError.ERR_BAD_RESPONSE,
+    config,
+    null,
+    response,
+  );
 }
 
 export function respondWith(body: unknown): Interceptor {
   return async config => buildResponse(config, body);
 }
 
-export function respondWithError(...parameters: Parameters<typeof createApiError>): Interceptor {
-  return config => Promise.reject(buildHttpError(config, createApiError(...parameters)));
+export function respondWithError(
+  ...parameters: Parameters<typeof createApiError>
+): Interceptor {
+  return config =>
+    Promise.reject(buildHttpError(config, createApiError(...parameters)));
 }
 
 export const respondWithPortalPage: Interceptor = async config => ({
@@ -40,7 +59,9 @@ export const respondWithPortalPage: Interceptor = async config => ({
 });
 
 export const dropRequest: Interceptor = config =>
-  Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
+  Promise.reject(
+    new AxiosError('Network Error', AxiosError.ERR_NETWORK, config),
+  );
 
 export const dropResponse: Interceptor = async (config, forwardRequest) => {
   await forwardRequest().catch(() => undefined);
@@ -50,10 +71,16 @@ export const dropResponse: Interceptor = async (config, forwardRequest) => {
 /** Fails when the request's own timeout has passed. */
 export const exceedTimeout: Interceptor = async config => {
   await new Promise<void>(resolve => setTimeout(resolve, config.timeout));
-  throw new AxiosError(`timeout=${config.timeout} exceeded`, AxiosError.ECONNABORTED, config);
+  throw new AxiosError(
+    `timeout=${config.timeout} exceeded`,
+    AxiosError.ECONNABORTED,
+    config,
+  );
 };
 
 export function delayResponse(delayMs: number): Interceptor {
   return (_config, forwardRequest) =>
-    forwardRequest().finally(() => new Promise<void>(resolve => setTimeout(resolve, delayMs)));
+    forwardRequest().finally(
+      () => new Promise<void>(resolve => setTimeout(resolve, delayMs)),
+    );
 }

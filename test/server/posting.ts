@@ -1,5 +1,8 @@
 import type * as Api from '../../src/api/generated';
-import {compareAllocationOrder, summarizeSale} from '../../src/ledger/openSales';
+import {
+  compareAllocationOrder,
+  summarizeSale,
+} from '../../src/ledger/openSales';
 import {applyRecordToBuyer} from '../../src/ledger/pendingBuyers';
 import {buildPendingRecord} from '../../src/ledger/pendingRecords';
 import {getSaleStatus} from '../../src/ledger/saleTotals';
@@ -13,17 +16,30 @@ import type {Transaction} from './Transaction';
 import {updateOpenTruckload} from './truckloads';
 
 export function listSales(transaction: Transaction): Api.Sale[] {
-  return transaction.listRows('records').filter(record => record.type === 'sale');
+  return transaction
+    .listRows('records')
+    .filter(record => record.type === 'sale');
 }
 
-export function listLinkedRecords(transaction: Transaction, saleId: string): Api.LinkedRecord[] {
+export function listLinkedRecords(
+  transaction: Transaction,
+  saleId: string,
+): Api.LinkedRecord[] {
   return transaction
     .listRows('records')
     .filter(record => record.type === 'repayment')
     .flatMap(({id, type, receiptNo, createdAt, voided, allocations}) =>
       allocations
         .filter(allocation => allocation.saleId === saleId)
-        .map(({amount, writeOff}) => ({id, type, receiptNo, createdAt, voided, amount, writeOff})),
+        .map(({amount, writeOff}) => ({
+          id,
+          type,
+          receiptNo,
+          createdAt,
+          voided,
+          amount,
+          writeOff,
+        })),
     );
 }
 
@@ -50,8 +66,13 @@ export function postRecord(
   const {buyerId, provisionalNo} = operation.request;
   const {id: businessId, nextReceiptNo} = transaction.business;
   const buyer = buyerId ? loadAccount(transaction, buyerId) : undefined;
-  if (buyer && getDepositWithdrawal(operation) > Math.max(buyer.depositBalance, 0)) {
-    throw createApiError('insufficient_deposit', {depositBalance: buyer.depositBalance});
+  if (
+    buyer &&
+    getDepositWithdrawal(operation) > Math.max(buyer.depositBalance, 0)
+  ) {
+    throw createApiError('insufficient_deposit', {
+      depositBalance: buyer.depositBalance,
+    });
   }
   const entry = buildEntry(operation, {createdBy, createdAt});
   const record = transaction.saveRow('records', {
@@ -60,18 +81,34 @@ export function postRecord(
   } as LedgerRecord);
   transaction.updateBusiness({nextReceiptNo: nextReceiptNo + 1});
   if (buyer) {
-    const {debtBalance, depositBalance, lastSaleAt, lastPrices} = applyRecordToBuyer(buyer, record);
-    updateBuyer(transaction, buyer.id, {debtBalance, depositBalance, lastSaleAt, lastPrices});
+    const {debtBalance, depositBalance, lastSaleAt, lastPrices} =
+      applyRecordToBuyer(buyer, record);
+    updateBuyer(transaction, buyer.id, {
+      debtBalance,
+      depositBalance,
+      lastSaleAt,
+      lastPrices,
+    });
   }
   updateLinkedRows(transaction, record, 1);
-  insertAuditEvent(transaction, {recordId: record.id, action: 'created', details: {provisionalNo}});
+  insertAuditEvent(transaction, {
+    recordId: record.id,
+    action: 'created',
+    details: {provisionalNo},
+  });
   return record;
 }
 
 /** May leave the deposit negative, because only the final state of an edit is checked. */
-export function reverseRecord(transaction: Transaction, record: LedgerRecord, reason: string): LedgerRecord {
+export function reverseRecord(
+  transaction: Transaction,
+  record: LedgerRecord,
+  reason: string,
+): LedgerRecord {
   transaction.requireOwner();
-  const blockingRecords = listLinkedRecords(transaction, record.id).filter(({voided}) => !voided);
+  const blockingRecords = listLinkedRecords(transaction, record.id).filter(
+    ({voided}) => !voided,
+  );
   if (blockingRecords.length > 0) {
     throw createApiError('sale_has_allocations', {blockingRecords});
   }
@@ -84,9 +121,18 @@ export function reverseRecord(transaction: Transaction, record: LedgerRecord, re
       depositBalance: buyer.depositBalance + depositChange,
     });
   }
-  insertAuditEvent(transaction, {recordId: record.id, action: 'voided', details: {reason}});
+  insertAuditEvent(transaction, {
+    recordId: record.id,
+    action: 'voided',
+    details: {reason},
+  });
   const voidRecord = {...record, voided: true, voidReason: reason};
-  return transaction.saveRow('records', voidRecord.type === 'sale' ? {...voidRecord, status: 'void', outstanding: 0} : voidRecord);
+  return transaction.saveRow(
+    'records',
+    voidRecord.type === 'sale'
+      ? {...voidRecord, status: 'void', outstanding: 0}
+      : voidRecord,
+  );
 }
 
 function loadAccount(transaction: Transaction, buyerId: string): BuyerAccount {
@@ -97,7 +143,11 @@ function loadAccount(transaction: Transaction, buyerId: string): BuyerAccount {
   return {...transaction.getRow('buyers', buyerId), openSales};
 }
 
-function updateBuyer(transaction: Transaction, buyerId: string, changes: Partial<Api.Buyer>): void {
+function updateBuyer(
+  transaction: Transaction,
+  buyerId: string,
+  changes: Partial<Api.Buyer>,
+): void {
   const buyer = transaction.getRow('buyers', buyerId);
   transaction.saveRow('buyers', {...buyer, ...changes, deleted: false});
 }
@@ -106,11 +156,17 @@ function getDepositWithdrawal({type, request}: RecordOperation): number {
   if (type === 'sale') {
     return request.depositUsed;
   }
-  return type === 'repayment' && request.method === 'deposit' ? request.received : 0;
+  return type === 'repayment' && request.method === 'deposit'
+    ? request.received
+    : 0;
 }
 
 /** Applies `record` to its truckload or its covered sales with `sign` 1, or reverses it with -1. */
-function updateLinkedRows(transaction: Transaction, record: LedgerRecord, sign: 1 | -1): void {
+function updateLinkedRows(
+  transaction: Transaction,
+  record: LedgerRecord,
+  sign: 1 | -1,
+): void {
   if (record.type === 'sale') {
     updateTruckloadSales(transaction, record, sign);
   } else if (record.type === 'repayment') {
@@ -127,7 +183,11 @@ function updateLinkedRows(transaction: Transaction, record: LedgerRecord, sign: 
   }
 }
 
-export function updateTruckloadSales(transaction: Transaction, sale: Api.Sale, sign: 1 | -1): void {
+export function updateTruckloadSales(
+  transaction: Transaction,
+  sale: Api.Sale,
+  sign: 1 | -1,
+): void {
   if (sale.truckloadId) {
     updateOpenTruckload(transaction, sale.truckloadId, truckload => ({
       salesTotal: truckload.salesTotal + sign * sale.total,

@@ -2,24 +2,41 @@ import type * as Api from '../../src/api/generated';
 import type {LedgerRecord} from '../../src/types/ledger';
 import type {RecordOperation} from '../../src/types/queue';
 import {createApiError} from './errors';
-import {insertAuditEvent, listLinkedRecords, postRecord, reverseRecord, updateTruckloadSales} from './posting';
+import {
+  insertAuditEvent,
+  listLinkedRecords,
+  postRecord,
+  reverseRecord,
+  updateTruckloadSales,
+} from './posting';
 import {defineRoute} from './routing';
 import type {Transaction} from './Transaction';
 
-function createRecord(transaction: Transaction, operation: RecordOperation): LedgerRecord {
+function createRecord(
+  transaction: Transaction,
+  operation: RecordOperation,
+): LedgerRecord {
   const {userId, startedAt} = transaction;
   const {clientId, createdAt, replacedRecord} = operation.request;
-  return transaction.insertOnce(clientId, transaction.findRow('records', clientId), () =>
-    replacedRecord
-      ? replaceRecord(transaction, replacedRecord, operation)
-      : postRecord(transaction, operation, {
-          createdBy: userId,
-          createdAt: createdAt && createdAt < startedAt ? createdAt : startedAt,
-        }),
+  return transaction.insertOnce(
+    clientId,
+    transaction.findRow('records', clientId),
+    () =>
+      replacedRecord
+        ? replaceRecord(transaction, replacedRecord, operation)
+        : postRecord(transaction, operation, {
+            createdBy: userId,
+            createdAt:
+              createdAt && createdAt < startedAt ? createdAt : startedAt,
+          }),
   );
 }
 
-function replaceRecord(transaction: Transaction, {id, reason}: Api.ReplacedRecord, operation: RecordOperation): LedgerRecord {
+function replaceRecord(
+  transaction: Transaction,
+  {id, reason}: Api.ReplacedRecord,
+  operation: RecordOperation,
+): LedgerRecord {
   const original = transaction.getRow('records', id);
   if (original.voided) {
     throw createApiError('record_already_void');
@@ -30,9 +47,14 @@ function replaceRecord(transaction: Transaction, {id, reason}: Api.ReplacedRecor
   return replacement;
 }
 
-function voidRecord(transaction: Transaction, {path, body}: Api.VoidRecordData): LedgerRecord {
+function voidRecord(
+  transaction: Transaction,
+  {path, body}: Api.VoidRecordData,
+): LedgerRecord {
   const record = transaction.getRow('records', path.recordId);
-  const result = record.voided ? record : reverseRecord(transaction, record, body.reason);
+  const result = record.voided
+    ? record
+    : reverseRecord(transaction, record, body.reason);
   rejectNegativeDeposits(transaction);
   return result;
 }
@@ -43,12 +65,19 @@ function rejectNegativeDeposits(transaction: Transaction): void {
   }
 }
 
-function updateRecord(transaction: Transaction, {path, body}: Api.UpdateRecordData): LedgerRecord {
+function updateRecord(
+  transaction: Transaction,
+  {path, body}: Api.UpdateRecordData,
+): LedgerRecord {
   const original = transaction.getRow('records', path.recordId);
   const record = {...original, ...body, deviceId: original.deviceId};
   if (original.type === 'sale' && body.truckloadId !== undefined) {
     updateTruckloadSales(transaction, original, -1);
-    updateTruckloadSales(transaction, {...original, truckloadId: body.truckloadId}, 1);
+    updateTruckloadSales(
+      transaction,
+      {...original, truckloadId: body.truckloadId},
+      1,
+    );
   }
   return transaction.saveRow('records', record);
 }
@@ -57,23 +86,47 @@ function getRecordDetail(transaction: Transaction, {path}: Api.GetRecordData) {
   const {recordId} = path;
   return {
     ...transaction.getRow('records', recordId),
-    auditTrail: transaction.listRows('auditEvents').filter(event => event.recordId === recordId),
+    auditTrail: transaction
+      .listRows('auditEvents')
+      .filter(event => event.recordId === recordId),
     linkedRecords: listLinkedRecords(transaction, recordId),
   };
 }
 
-function createPrintEvent(transaction: Transaction, {path, body}: Api.CreatePrintEventData): Api.AuditEvent {
-  const {id: recordId} = transaction.findRow('reviewItems', path.recordId) ?? transaction.getRow('records', path.recordId);
+function createPrintEvent(
+  transaction: Transaction,
+  {path, body}: Api.CreatePrintEventData,
+): Api.AuditEvent {
+  const {id: recordId} =
+    transaction.findRow('reviewItems', path.recordId) ??
+    transaction.getRow('records', path.recordId);
   return (
     transaction.findRow('auditEvents', body.clientId) ??
-    insertAuditEvent(transaction, {id: body.clientId, recordId, action: 'printed', details: {printedNo: body.printedNo}})
+    insertAuditEvent(transaction, {
+      id: body.clientId,
+      recordId,
+      action: 'printed',
+      details: {printedNo: body.printedNo},
+    })
   );
 }
 
 export const recordRoutes = [
-  defineRoute<Api.CreateSaleData>('POST', '/sales', (transaction, {body}) => createRecord(transaction, {type: 'sale', request: body})),
-  defineRoute<Api.CreateRepaymentData>('POST', '/repayments', (transaction, {body}) => createRecord(transaction, {type: 'repayment', request: body})),
-  defineRoute<Api.CreateDepositData>('POST', '/deposits', (transaction, {body}) => createRecord(transaction, {type: 'deposit', request: body})),
+  defineRoute<Api.CreateSaleData>('POST', '/sales', (transaction, {body}) =>
+    createRecord(transaction, {type: 'sale', request: body}),
+  ),
+  defineRoute<Api.CreateRepaymentData>(
+    'POST',
+    '/repayments',
+    (transaction, {body}) =>
+      createRecord(transaction, {type: 'repayment', request: body}),
+  ),
+  defineRoute<Api.CreateDepositData>(
+    'POST',
+    '/deposits',
+    (transaction, {body}) =>
+      createRecord(transaction, {type: 'deposit', request: body}),
+  ),
   defineRoute('GET', '/records/{recordId}', getRecordDetail),
   defineRoute('PATCH', '/records/{recordId}', updateRecord),
   defineRoute('POST', '/records/{recordId}/void', voidRecord),

@@ -7,7 +7,10 @@ import {defineRoute} from './routing';
 import type {Transaction} from './Transaction';
 import {findLine, insertLine, insertTruckload} from './truckloads';
 
-function createReviewItem(transaction: Transaction, {body}: Api.CreateReviewItemData): Api.ReviewUploadResult {
+function createReviewItem(
+  transaction: Transaction,
+  {body}: Api.CreateReviewItemData,
+): Api.ReviewUploadResult {
   const id = body.clientId;
   const postedRow =
     transaction.findRow('records', id) ??
@@ -47,19 +50,37 @@ function resolveItem(
   if (item.status !== 'pending') {
     throw createApiError('review_item_resolved');
   }
-  return transaction.saveRow('reviewItems', {...item, ...changes, resolvedBy: transaction.userId, resolvedAt: transaction.startedAt});
+  return transaction.saveRow('reviewItems', {
+    ...item,
+    ...changes,
+    resolvedBy: transaction.userId,
+    resolvedAt: transaction.startedAt,
+  });
 }
 
-function acceptItem(transaction: Transaction, {path, body}: Api.AcceptReviewItemData): Api.ReviewItem {
+function acceptItem(
+  transaction: Transaction,
+  {path, body}: Api.AcceptReviewItemData,
+): Api.ReviewItem {
   const item = transaction.getRow('reviewItems', path.reviewItemId);
   if (item.status === 'pending') {
     const request = {...body, clientId: item.id};
-    postCorrectedEntry(transaction, item, {type: item.entryType, request} as ReviewableEntry);
+    postCorrectedEntry(transaction, item, {
+      type: item.entryType,
+      request,
+    } as ReviewableEntry);
   }
-  return resolveItem(transaction, item.id, {status: 'accepted', discardReason: null});
+  return resolveItem(transaction, item.id, {
+    status: 'accepted',
+    discardReason: null,
+  });
 }
 
-function postCorrectedEntry(transaction: Transaction, item: Api.ReviewItem, entry: ReviewableEntry) {
+function postCorrectedEntry(
+  transaction: Transaction,
+  item: Api.ReviewItem,
+  entry: ReviewableEntry,
+) {
   switch (entry.type) {
     case 'buyer':
       return insertBuyer(transaction, entry.request);
@@ -73,10 +94,18 @@ function postCorrectedEntry(transaction: Transaction, item: Api.ReviewItem, entr
 }
 
 export const reviewRoutes = [
-  defineRoute<Api.ListReviewItemsData>('GET', '/review-items', transaction => transaction.listRows('reviewItems').reverse()),
+  defineRoute<Api.ListReviewItemsData>('GET', '/review-items', transaction =>
+    transaction.listRows('reviewItems').reverse(),
+  ),
   defineRoute('POST', '/review-items', createReviewItem),
   defineRoute('POST', '/review-items/{reviewItemId}/accept', acceptItem),
-  defineRoute<Api.DiscardReviewItemData>('POST', '/review-items/{reviewItemId}/discard', (transaction, {path, body}) =>
-    resolveItem(transaction, path.reviewItemId, {status: 'discarded', discardReason: body.reason}),
+  defineRoute<Api.DiscardReviewItemData>(
+    'POST',
+    '/review-items/{reviewItemId}/discard',
+    (transaction, {path, body}) =>
+      resolveItem(transaction, path.reviewItemId, {
+        status: 'discarded',
+        discardReason: body.reason,
+      }),
   ),
 ];

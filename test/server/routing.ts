@@ -21,7 +21,9 @@ export function defineRoute<Data extends {url: string}, Context = Transaction>(
   urlTemplate: Data['url'],
   handleRequest: (context: Context, data: Data) => unknown,
 ): Route<Context> {
-  const pattern = new RegExp(`^${urlTemplate.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`);
+  const pattern = new RegExp(
+    `^${urlTemplate.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`,
+  );
   return request => {
     const match = pattern.exec(request.url.pathname);
     if (!match || request.method !== method) {
@@ -36,6 +38,9 @@ export function defineRoute<Data extends {url: string}, Context = Transaction>(
   };
 }
 
-export function findHandler<Context>(routes: Route<Context>[], request: HttpRequest) {
+export function findHandler<Context>(
+  routes: Route<Context>[],
+  request: HttpRequest,
+) {
   return routes.map(route => route(request)).find(Boolean);
 }
