@@ -1,0 +1,153 @@
+import {
+  chooseBuyerAction,
+  getBuyerRow,
+  getFigure,
+  openAddBuyerSheet,
+  openBuyer,
+  openBuyerMenu,
+} from './support/buyers';
+import {expect, test} from './support/fixtures';
+
+async function listBuyers(account) {
+  return (await account.api.listBuyers()).data;
+}
+
+test('a buyer added offline is marked until it syncs', async ({app, owner}) => {
+  await app.open(owner);
+  await app.setNetworkMode('Airplane');
+  const sheet = await openAddBuyerSheet(app);
+  await sheet.getByLabel('Name').fill('Corner Shop');
+  await sheet.getByLabel('Phone').fill('13900000012');
+  await app.getButton('Save', sheet).click();
+  await expect(getBuyerRow(app, 'Corner Shop')).toContainText('Not synced');
+
+  await app.setNetworkMode('Normal');
+
+  await expect(getBuyerRow(app, 'Corner Shop')).not.toContainText('Not synced');
+  expect(await listBuyers(owner)).toMatchObject([
+    {name: 'Corner Shop', phone: '13900000012'},
+  ]);
+});
+
+test('a clerk edits a buyer', async ({app, page, owner}) => {
+  const buyer = await owner.createBuyer('Buyer A', {note: 'North gate'});
+  await app.open(await owner.addMember());
+  await openBuyer(app, 'Buyer A');
+
+  await chooseBuyerAction(app, 'Buyer A', 'Edit');
+  const sheet = await app.waitForDialog('Edit buyer');
+  await sheet.getByLabel('Name').fill('Corner Shop');
+  await sheet.getByLabel('Note').clear();
+  await app.getButton('Save', sheet).click();
+
+  await expect(page.getByRole('heading', {name: 'Corner Shop'})).toBeVisible();
+  expect(await owner.getBuyer(buyer)).toMatchObject({
+    name: 'Corner Shop',
+    note: null,
+  });
+});
+
+test('the Owner deletes a buyer with zero balances', async ({
+  app,
+  page,
+  owner,
+}) => {
+  await owner.createBuyer('Buyer A');
+  await owner.createBuyer('Buyer B');
+  await app.open(owner);
+  await openBuyer(app, 'Buyer B');
+
+  await chooseBuyerAction(app, 'Buyer B', 'Delete');
+  await app
+    .getButton('Delete', await app.waitForDialog('Delete Buyer B?'))
+    .click();
+
+  await expect(page.getByRole('heading', {name: 'Buyer A'})).toBeVisible();
+  expect(await listBuyers(owner)).toMatchObject([{name: 'Buyer A'}]);
+});
+
+test('a clerk sees Delete disabled with the reason', async ({app, owner}) => {
+  await owner.createBuyer('Buyer A');
+  await app.open(await owner.addMember());
+  await openBuyer(app, 'Buyer A');
+
+  const menu = await openBuyerMenu(app, 'Buyer A');
+
+  await expect(
+    app.getButton('Delete Only the Owner can do this', menu),
+  ).toBeDisabled();
+});
+
+test(
+  'the Owner adds a buyer with opening balances',
+  {tag: '@trading'},
+  async ({app, page, owner}) => {
+    await app.open(owner);
+    const sheet = await openAddBuyerSheet(app);
+    await sheet.getByLabel('Name').fill('Corner Shop');
+    await sheet.getByRole('switch', {name: 'Opening balances'}).click();
+    await sheet.getByLabel('Opening debt').fill('1200.50');
+    await sheet.getByLabel('Opening deposit').fill('300');
+    await sheet.getByRole('button', {name: 'Debt date'}).click();
+    const calendar = await app.waitForDialog('Debt date');
+    await app.getButton('Previous month', calendar).click();
+    const day = calendar.getByRole('button', {name: /-15$/});
+    const debtDate = await day.getAttribute('aria-label');
+    await day.click();
+
+    await app.getButton('Save', sheet).click();
+
+    await expect(getFigure(page, 'Debt')).toContainText('¥1,200.50');
+    await expect(getFigure(page, 'Deposit')).toContainText('¥300.00');
+    await expect(
+      page.getByRole('button', {name: 'Opening debt'}),
+    ).toContainText(debtDate);
+  },
+);
+
+test(
+  'the debtor list sorts three ways and totals the debt',
+  {tag: '@trading'},
+  async ({app, page, owner}) => {
+    await owner.createBuyer('Shop Oldest', {
+      openingDebt: 20_000,
+      openingDebtOn: '2025-01-01',
+    });
+    await owner.createSale(await owner.createBuyer('Shop Largest'), {
+      total: 90_000,
+    });
+    await owner.createSale(await owner.createBuyer('Shop Newest'), {
+      total: 5_000,
+    });
+    await app.open(owner);
+    await app.openSection('buyers');
+    const rows = page.getByRole('button', {name: /^Shop /});
+
+    await expect(rows).toContainText(['Largest', 'Oldest', 'Newest']);
+    await page.getByRole('radio', {name: 'Oldest debt'}).click();
+    await expect(rows).toContainText(['Oldest', 'Largest', 'Newest']);
+    await page.getByRole('radio', {name: 'Recent'}).click();
+    await expect(rows).toContainText(['Newest', 'Largest', 'Oldest']);
+    await expect(page.getByText('3 buyers owe¥1,150.00')).toBeVisible();
+  },
+);
+
+test('the detail pane keeps its buyer when a sale reorders the list', async ({
+  app,
+  page,
+  owner,
+}) => {
+  await owner.createBuyer('Shop A', {openingDebt: 10_000});
+  const otherBuyer = await owner.createBuyer('Shop B');
+  await app.open(owner);
+  await app.openSection('buyers');
+  await page.getByRole('heading', {name: 'Shop A'}).waitFor();
+
+  await owner.createSale(otherBuyer, {total: 50_000});
+
+  await expect(page.getByRole('button', {name: /^Shop /})).toContainText([
+    'Shop B',
+    'Shop A',
+  ]);
+  await expect(page.getByRole('heading', {name: 'Shop A'})).toBeVisible();
+});
