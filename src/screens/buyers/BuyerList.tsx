@@ -3,6 +3,7 @@ import {useEffect, useRef, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {ListFrame} from '../../components/ListFrame';
 import {useLedger} from '../../hooks/useLedger';
 import {useToday} from '../../hooks/useToday';
 import type {BuyerSortOrder} from '../../ledger/debtors';
@@ -39,34 +40,36 @@ export function BuyerList({
   }, [order, query]);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={buyers}
-      keyExtractor={buyer => buyer.id}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{disabled: true}}
-      renderItem={({item}) => (
-        <BuyerRow
-          buyer={item}
-          today={today}
-          dayStartHour={dayStartHour}
-          showsLastSale={order === 'recent'}
-          isSelected={item.id === selectedId}
-          onPress={onBuyerPress}
-        />
-      )}
-      ListEmptyComponent={
-        <EmptyState
-          icon="account-search-outline"
-          title={t('common.noMatches')}
-          actions={[
-            {
-              ...addAction,
-              label: t('buyers.list.addNamed', {name: query.trim()}),
-            },
-          ]}
-        />
-      }
-    />
+    <ListFrame>
+      <FlashList
+        ref={listRef}
+        data={buyers}
+        keyExtractor={buyer => buyer.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{disabled: true}}
+        renderItem={({item}) => (
+          <BuyerRow
+            buyer={item}
+            today={today}
+            dayStartHour={dayStartHour}
+            showsLastSale={order === 'recent'}
+            isSelected={item.id === selectedId}
+            onPress={onBuyerPress}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="account-search-outline"
+            title={t('common.noMatches')}
+            actions={[
+              {
+                ...addAction,
+                label: t('buyers.list.addNamed', {name: query.trim()}),
+              },
+            ]}
+          />
+        }
+      />
+    </ListFrame>
   );
 }
