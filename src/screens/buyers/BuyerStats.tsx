@@ -1,6 +1,6 @@
 import {useMemo, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {Amount} from '../../components/Amount';
 import {DetailRow} from '../../components/DetailRow';
 import {StatCard} from '../../components/StatCard';
@@ -18,20 +18,22 @@ import {formatDate, formatMonthDay} from '../../utils/dates';
 
 interface StatProps {
   buyer: BuyerAccount;
+  style: ViewStyle;
 }
 
-export function BuyerStats({buyer}: StatProps): JSX.Element {
+export function BuyerStats({buyer}: {buyer: BuyerAccount}): JSX.Element {
   const {isPhone, isShort} = useLayout();
+  const cardStyle = isPhone ? styles.halfWidth : styles.thirdWidth;
   return (
     <View style={[styles.cards, (isPhone || isShort) && styles.compactCards]}>
-      <DebtCard buyer={buyer} />
-      <DepositCard buyer={buyer} />
-      <MonthPurchases buyer={buyer} />
+      <DebtCard buyer={buyer} style={cardStyle} />
+      <DepositCard buyer={buyer} style={cardStyle} />
+      <MonthPurchases buyer={buyer} style={cardStyle} />
     </View>
   );
 }
 
-function DebtCard({buyer}: StatProps): JSX.Element {
+function DebtCard({buyer, style}: StatProps): JSX.Element {
   const {t} = useTranslation();
   const dayStartHour = useLedger(({business}) => business.dayStartHour);
   const daysOwed = countDaysOwed(buyer, useToday(), dayStartHour);
@@ -45,12 +47,12 @@ function DebtCard({buyer}: StatProps): JSX.Element {
           ? t('buyers.stats.noDebt')
           : t('buyers.list.daysOwed', {count: daysOwed})
       }
-      style={styles.card}
+      style={style}
     />
   );
 }
 
-function DepositCard({buyer}: StatProps): JSX.Element {
+function DepositCard({buyer, style}: StatProps): JSX.Element {
   const {t} = useTranslation();
   const language = useLanguage();
   const filters = useMemo(() => ({buyer: buyer.id}), [buyer.id]);
@@ -75,13 +77,13 @@ function DepositCard({buyer}: StatProps): JSX.Element {
       fen={buyer.depositBalance}
       color="success"
       caption={getCaption()}
-      style={styles.card}
+      style={style}
     />
   );
 }
 
 /** A card on a tablet, and a single line on a phone, which has room for two cards. */
-function MonthPurchases({buyer}: StatProps): JSX.Element {
+function MonthPurchases({buyer, style}: StatProps): JSX.Element {
   const {t} = useTranslation();
   const {isPhone} = useLayout();
   const isOnline = useIsOnline();
@@ -121,7 +123,7 @@ function MonthPurchases({buyer}: StatProps): JSX.Element {
       label={label}
       fen={totals?.total}
       caption={getCaption()}
-      style={styles.card}
+      style={style}
     />
   );
 }
@@ -134,6 +136,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   compactCards: {gap: spacing.sm, paddingVertical: spacing.sm},
-  card: {minWidth: '31%'},
+  halfWidth: {minWidth: '48%'},
+  thirdWidth: {minWidth: '31%'},
   line: {width: '100%'},
 });

@@ -66,7 +66,7 @@ export function BuyersScreen({
   };
   const importAction: ButtonProps = {
     label: t('buyerImport.title'),
-    icon: 'table-arrow-down',
+    icon: 'file-import-outline',
     onPress: () => navigation.navigate('BuyerImport'),
   };
 

@@ -76,6 +76,14 @@ export function PaymentSheet({
     }
   }
 
+  const noteAndBalance = (
+    <View style={isSideBySide ? styles.column : styles.row}>
+      <View style={!isSideBySide && styles.fill}>
+        <NoteInput {...note.inputProps} editable={!isLocked} />
+      </View>
+      <BalanceAfter {...balanceAfter} isStacked={!isSideBySide} />
+    </View>
+  );
   const summary = (
     <>
       {!buyer && <Notice tone="warning" message={t('payments.unknownBuyer')} />}
@@ -87,12 +95,7 @@ export function PaymentSheet({
         />
       )}
       {children}
-      <View style={isCompact ? styles.row : styles.column}>
-        <View style={isCompact && styles.fill}>
-          <NoteInput {...note.inputProps} editable={!isLocked} />
-        </View>
-        <BalanceAfter {...balanceAfter} isStacked={isCompact} />
-      </View>
+      {isSideBySide && noteAndBalance}
     </>
   );
   const entry = (
@@ -104,6 +107,7 @@ export function PaymentSheet({
         actionLabel={onAllPress && t('payments.all')}
         onActionPress={onAllPress}>
         {methodControl}
+        {!isSideBySide && noteAndBalance}
       </AmountKeypad>
       {error !== undefined && <Notice tone="danger" message={error} />}
       <View style={isCompact && styles.row}>

@@ -5,7 +5,7 @@ export const buyerImport: ChineseStrings<typeof english> = {
   title: '导入客户',
   introTitle: '把旧账搬进来',
   intro:
-    '照模板填，或者直接用自己的 Excel、WPS 表格，一行一位客户。先给你核对，确认后才入账。',
+    '照模板填，或用自己的 Excel、WPS 表格，一行一位客户。核对无误后才入账。',
   getTemplate: '下载模板',
   templateName: '客户导入模板',
   chooseFile: '选择文件',
