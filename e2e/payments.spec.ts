@@ -8,6 +8,7 @@ import {expect, test} from './support/fixtures';
 import {
   fillPayment,
   getRoundOffToggle,
+  openRepaymentEdit,
   openRepaySheet,
   recordDeposit,
   recordRepayment,
@@ -187,4 +188,28 @@ test('Retry after a lost response refunds once', async ({app, page, owner}) => {
 
   await expect(sheet).toBeHidden();
   expect(await owner.listRecords('corrections')).toHaveLength(1);
+});
+
+test('editing a repayment moves it to another buyer', async ({
+  app,
+  page,
+  owner,
+}) => {
+  const otherBuyer = await owner.createBuyer('Buyer B', {openingDebt: 50_000});
+  const buyer = await openBuyerWithBalances(app, owner, {saleTotals: [30_000]});
+  await owner.createRepayment(buyer, {received: 12_000});
+  const sheet = await openRepaymentEdit(app);
+
+  await app.getButton('Change buyer', sheet).click();
+  await app.getButton('Buyer B').click();
+  await expect(getFigure(sheet, 'Debt afterwards')).toContainText('¥380.00');
+  await app.getButton('Confirm repayment').click();
+  await page.getByLabel('Reason').fill('Wrong buyer');
+  await app.getButton('Replace').click();
+
+  await expect(sheet).toBeHidden();
+  await expect
+    .poll(() => owner.getBuyer(buyer))
+    .toMatchObject({debtBalance: 30_000});
+  expect(await owner.getBuyer(otherBuyer)).toMatchObject({debtBalance: 38_000});
 });

@@ -3,6 +3,7 @@ import {
   fillPayment,
   getRoundOffToggle,
   openDepositSheet,
+  openRepaymentEdit,
   openRepaySheet,
 } from '../support/payments';
 import {expect, test} from './fixtures';
@@ -84,4 +85,10 @@ test('payments with extreme data', async ({
   await app.getButton(t('payments.refund.confirm')).click();
   await expectButtonInView(app, 'common.retry');
   await capture('deposit-refund-unanswered');
+  await app.getButton(t('common.close')).click();
+
+  await owner.createRepayment(buyer, {received: 100_000});
+  await openRepaymentEdit(app);
+  await capture('repay-edit');
+  await expectButtonInView(app, 'payments.repayment.confirm');
 });

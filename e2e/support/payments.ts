@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {openBuyerTab} from './buyers';
 
 // These helpers start from Buyer Detail. Amounts are yuan text, as typed on the keypad.
 
@@ -39,4 +40,15 @@ export async function recordDeposit(app, payment) {
   await fillPayment(app, sheet, payment);
   await app.getButton(app.t('payments.deposit.confirm'), sheet).click();
   await expect(sheet).toBeHidden();
+}
+
+/** Opens the buyer's newest repayment in the Repay sheet, through Record Detail. */
+export async function openRepaymentEdit(app) {
+  await openBuyerTab(app, 'repayments');
+  await app.page
+    .getByRole('button', {name: `${app.t('terms.recordType.repayment')} ·`})
+    .first()
+    .click();
+  await app.getButton(app.t('records.actions.edit')).click();
+  return app.waitForDialog(`${app.t('payments.repayment.title')} ·`);
 }
