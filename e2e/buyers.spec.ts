@@ -12,6 +12,17 @@ async function listBuyers(account) {
   return (await account.api.listBuyers()).data;
 }
 
+/** Compares positions, because a recycling list moves its rows without reordering their elements. */
+async function expectRowOrder(app, names) {
+  await expect(async () => {
+    const boxes = await Promise.all(
+      names.map(name => getBuyerRow(app, name).boundingBox()),
+    );
+    const offsets = boxes.map(box => box.y);
+    expect(offsets).toEqual([...offsets].sort((left, right) => left - right));
+  }).toPass();
+}
+
 test('a buyer added offline is marked until it syncs', async ({app, owner}) => {
   await app.open(owner);
   await app.setNetworkMode('Airplane');
@@ -109,25 +120,24 @@ test(
   'the debtor list sorts three ways and totals the debt',
   {tag: '@trading'},
   async ({app, page, owner}) => {
-    await owner.createBuyer('Shop Oldest', {
+    await owner.createBuyer('Oldest', {
       openingDebt: 20_000,
       openingDebtOn: '2025-01-01',
     });
-    await owner.createSale(await owner.createBuyer('Shop Largest'), {
+    await owner.createSale(await owner.createBuyer('Largest'), {
       total: 90_000,
     });
-    await owner.createSale(await owner.createBuyer('Shop Newest'), {
+    await owner.createSale(await owner.createBuyer('Newest'), {
       total: 5_000,
     });
     await app.open(owner);
     await app.openSection('buyers');
-    const rows = page.getByRole('button', {name: /^Shop /});
 
-    await expect(rows).toContainText(['Largest', 'Oldest', 'Newest']);
+    await expectRowOrder(app, ['Largest', 'Oldest', 'Newest']);
     await page.getByRole('radio', {name: 'Oldest debt'}).click();
-    await expect(rows).toContainText(['Oldest', 'Largest', 'Newest']);
+    await expectRowOrder(app, ['Oldest', 'Largest', 'Newest']);
     await page.getByRole('radio', {name: 'Recent'}).click();
-    await expect(rows).toContainText(['Newest', 'Largest', 'Oldest']);
+    await expectRowOrder(app, ['Newest', 'Largest', 'Oldest']);
     await expect(page.getByText('3 buyers owe¥1,150.00')).toBeVisible();
   },
 );
@@ -145,9 +155,6 @@ test('the detail pane keeps its buyer when a sale reorders the list', async ({
 
   await owner.createSale(otherBuyer, {total: 50_000});
 
-  await expect(page.getByRole('button', {name: /^Shop /})).toContainText([
-    'Shop B',
-    'Shop A',
-  ]);
+  await expectRowOrder(app, ['Shop B', 'Shop A']);
   await expect(page.getByRole('heading', {name: 'Shop A'})).toBeVisible();
 });
