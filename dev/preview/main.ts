@@ -12,6 +12,20 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: () => document.activeElement,
 });
 
+// A browser scrolls a clipped view to reach the focused input of a rising sheet. A device does not.
+document.addEventListener(
+  'scroll',
+  ({target}) => {
+    if (
+      target instanceof HTMLDivElement &&
+      getComputedStyle(target).overflowY === 'hidden'
+    ) {
+      target.scrollTop = 0;
+    }
+  },
+  {capture: true},
+);
+
 const browserNetwork: Network = {
   httpAdapter: getAdapter('xhr'),
   openSocket: openWebSocket,
