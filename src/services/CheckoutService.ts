@@ -61,8 +61,11 @@ export class CheckoutService {
     return service;
   }
 
-  /** Queues `request` and clears the draft in one write. If it rejects, the draft is unchanged. */
-  saveSale(request: SaleRequest): Promise<DisplayRecord> {
+  /**
+   * Queues `request` and clears the draft in one write. If storage fails, it resolves with null,
+   * keeps the draft and sets the store's `failedWrite`.
+   */
+  saveSale(request: SaleRequest): Promise<DisplayRecord | null> {
     const {queue, scope} = this.context;
     beginSave(this.store);
     return this.runExclusive(async () => {
@@ -75,9 +78,9 @@ export class CheckoutService {
         );
         completeSave(this.store, nextDraft);
         return record;
-      } catch (error) {
+      } catch {
         failSave(this.store);
-        throw error;
+        return null;
       }
     });
   }

@@ -39,7 +39,7 @@ export const checkout = {
     confirm: 'Add to sale',
   },
   lines: {
-    emptyTitle: 'Tap a product to add it',
+    emptyTitle: 'Add a product above',
     emptyMessage: 'Or type a lump total on the keypad',
     remove: 'Remove {{product}}',
     newerPrice: 'Now {{price}}',
@@ -77,6 +77,8 @@ export const checkout = {
     add: 'Add weight',
     packageCount: 'Packages',
     tare: 'Tare per package',
+    grossTotal: 'Gross',
+    tareTotal: 'Tare',
     net: 'Net weight',
     errors: {
       gross_required: 'Enter a gross weight',

@@ -40,7 +40,7 @@ export const checkout: ChineseStrings<typeof english> = {
     confirm: '加到单上',
   },
   lines: {
-    emptyTitle: '点货品，加到单上',
+    emptyTitle: '在上面选货品',
     emptyMessage: '也可以直接按数字，记整单金额',
     remove: '删除{{product}}',
     newerPrice: '新价 {{price}}',
@@ -77,6 +77,8 @@ export const checkout: ChineseStrings<typeof english> = {
     add: '下一磅',
     packageCount: '件数',
     tare: '每件皮重',
+    grossTotal: '毛重合计',
+    tareTotal: '皮重合计',
     net: '净重',
     errors: {
       gross_required: '请输入毛重',

@@ -11,6 +11,10 @@ interface GridItem {
 
 const WALK_IN_ITEMS: GridItem[] = [{id: null}];
 
+function getItemKey(item: GridItem): string {
+  return item.id ?? 'walkIn';
+}
+
 interface BuyerGridProps {
   buyers: readonly RecentBuyer[];
   hasWalkIn: boolean;
@@ -48,7 +52,7 @@ export const BuyerGrid = memo(function BuyerGridView({
       key={columnCount}
       data={items}
       numColumns={columnCount}
-      keyExtractor={item => item.id ?? 'walkIn'}
+      keyExtractor={getItemKey}
       renderItem={renderTile}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{disabled: true}}

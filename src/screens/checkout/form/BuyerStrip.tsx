@@ -33,6 +33,7 @@ export function BuyerStrip({accessory}: {accessory: ReactNode}): JSX.Element {
   // The phone's checkout has the name in its top bar.
   const hasName = !isPhone || correction !== undefined;
   const isSingleRow = isLandscape && isSpacious;
+  const hasLargeBadges = isSingleRow || (!hasName && !buyer?.depositBalance);
   return (
     <Strip style={(isPhone || isShort) && styles.compactStrip}>
       <View style={styles.subject}>
@@ -56,12 +57,12 @@ export function BuyerStrip({accessory}: {accessory: ReactNode}): JSX.Element {
             </View>
           )}
           <View style={styles.badges}>
-            {buyer && <BalanceBadges buyer={buyer} isLarge={isSingleRow} />}
+            {buyer && <BalanceBadges buyer={buyer} isLarge={hasLargeBadges} />}
             {buyerId === null && (
               <Badge
                 label={t('checkout.buyers.paysNow')}
                 tone="neutral"
-                isLarge={isSingleRow}
+                isLarge={hasLargeBadges}
               />
             )}
           </View>

@@ -31,6 +31,7 @@ export function SaleTotalBar({
     ({draft}) => calculateDraftAdjustment(draft) !== null,
   );
   const isExpanded = useSaleForm(({focus}) => focus.field === 'tendered');
+  const hasNote = useSaleForm(({draft}) => draft.note !== '');
   const isCompact = isPhone || isShort;
   return (
     <TotalBar style={[styles.bar, isCompact && styles.compactBar]}>
@@ -54,7 +55,10 @@ export function SaleTotalBar({
               : focusField(store, {field: 'tendered'})
           }
           style={styles.expander}>
-          <PaymentSummary />
+          <PaymentSummary placeholder={t('checkout.payment.details')} />
+          {hasNote && (
+            <Icon name="note-text-outline" size={18} color="onBrand" />
+          )}
           <Icon
             name={isExpanded ? 'chevron-down' : 'chevron-up'}
             size={24}
@@ -68,7 +72,7 @@ export function SaleTotalBar({
 }
 
 /** The last two steps of deposit, payment, and debt or change. The last one is emphasized. */
-function PaymentSummary(): JSX.Element {
+function PaymentSummary({placeholder}: {placeholder?: string}): JSX.Element {
   const {t} = useTranslation();
   const {depositUsed, paidNow, outstanding, change} = useDraftAmounts();
   const steps = (
@@ -83,6 +87,11 @@ function PaymentSummary(): JSX.Element {
     .slice(-2);
   return (
     <View style={styles.summary}>
+      {steps.length === 0 && (
+        <Text variant="caption" color="onBrandMuted" align="right">
+          {placeholder}
+        </Text>
+      )}
       {steps.map(({labelKey, fen}, index) => {
         const isLast = index === steps.length - 1;
         return (

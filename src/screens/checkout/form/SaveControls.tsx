@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {showToast} from '../../../components/Toast';
-import {spacing} from '../../../constants/spacing';
-import {describeError} from '../../../hooks/useErrorMessage';
+import {sizes, spacing} from '../../../constants/spacing';
 import {useLayout} from '../../../hooks/useLayout';
 import {useIsPrintEnabled, usePrintAfterSave} from '../../../hooks/usePrinting';
 import {useBusinessServices} from '../../../hooks/useServices';
@@ -26,7 +25,7 @@ export function SaveControls(): JSX.Element {
   );
   const isStacked = isLandscape && !isShort;
 
-  function saveSale(): void {
+  async function saveSale(): Promise<void> {
     const sale = checkout.store.getState().isSaving
       ? undefined
       : validateDraft();
@@ -41,13 +40,11 @@ export function SaveControls(): JSX.Element {
         change: formatYuan(sale.change),
       },
     );
-    checkout.saveSale(sale.request).then(
-      record => {
-        showToast(message);
-        printAfterSave(record);
-      },
-      error => showToast(describeError(error, t), 'error'),
-    );
+    const record = await checkout.saveSale(sale.request);
+    if (record) {
+      showToast(message);
+      printAfterSave(record);
+    }
   }
 
   return (
@@ -56,10 +53,10 @@ export function SaveControls(): JSX.Element {
       <Button
         label={buyerId === undefined ? t('checkout.buyers.choose') : saveLabel}
         variant="commit"
-        isLarge={!isShort}
+        isLarge
         disabled={buyerId === undefined}
         onPress={saveSale}
-        style={!isStacked && styles.fill}
+        style={[!isStacked && styles.sideButton, isShort && styles.shortButton]}
       />
     </View>
   );
@@ -67,5 +64,6 @@ export function SaveControls(): JSX.Element {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  fill: {flex: 1},
+  sideButton: {flex: 1, paddingHorizontal: spacing.xs},
+  shortButton: {minHeight: sizes.touchTarget},
 });

@@ -11,6 +11,7 @@ import {Touchable} from '../../../components/Touchable';
 import {colors} from '../../../constants/colors';
 import {radii, sizes, spacing} from '../../../constants/spacing';
 import {useLedger} from '../../../hooks/useLedger';
+import {buildTruckloadList} from '../../../ledger/truckloadList';
 import {setTruckload} from '../../../store/saleFormActions';
 import {useCheckoutLayout} from '../useCheckoutLayout';
 import {useFormStore, useSaleForm} from '../useSaleForm';
@@ -27,12 +28,7 @@ function useTruckloadChoices(): TruckloadChoices {
   const openTruckloads = useLedger(view => view.openTruckloads);
   const truckloadId = useSaleForm(({draft}) => draft.truckloadId);
   const truckloads = useMemo(
-    () =>
-      [...openTruckloads.values()].sort(
-        (left, right) =>
-          Date.parse(right.arrivedOn) - Date.parse(left.arrivedOn) ||
-          Date.parse(right.createdAt) - Date.parse(left.createdAt),
-      ),
+    () => buildTruckloadList(openTruckloads, [], {status: 'open', search: ''}),
     [openTruckloads],
   );
   return {
