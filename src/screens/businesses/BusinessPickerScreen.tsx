@@ -1,37 +1,44 @@
 import type {JSX} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {ScreenFrame} from '../../components/ScreenFrame';
 import {ScrollColumn} from '../../components/ScrollColumn';
-import {spacing} from '../../constants/spacing';
+import {colors} from '../../constants/colors';
+import {useLayout} from '../../hooks/useLayout';
 import {useSession} from '../../hooks/useSession';
 import {AccountSection} from '../settings/AccountSection';
+import {BrandPanel} from '../signIn/BrandPanel';
 import {BusinessList} from './BusinessList';
 import {RemovalNotice} from './RemovalNotice';
 
 export function BusinessPickerScreen({userId}: {userId: string}): JSX.Element {
   const {t} = useTranslation();
+  const {isLandscape} = useLayout();
   const notice = useSession(state => state.notice);
   return (
-    <ScreenFrame title={t('businesses.title')}>
-      <ScrollColumn maxWidth={600}>
-        {notice?.type === 'removed' && (
-          <RemovalNotice
-            userId={userId}
-            businessId={notice.businessId}
-            businessName={notice.businessName}
-          />
-        )}
-        <BusinessList userId={userId} />
-        <Card style={styles.account}>
-          <AccountSection userId={userId} />
-        </Card>
-      </ScrollColumn>
-    </ScreenFrame>
+    <View style={styles.screen}>
+      {isLandscape && <BrandPanel />}
+      <ScreenFrame title={t('businesses.title')}>
+        <ScrollColumn maxWidth={600}>
+          {notice?.type === 'removed' && (
+            <RemovalNotice
+              userId={userId}
+              businessId={notice.businessId}
+              businessName={notice.businessName}
+            />
+          )}
+          <BusinessList userId={userId} />
+          <Card style={styles.account}>
+            <AccountSection userId={userId} />
+          </Card>
+        </ScrollColumn>
+      </ScreenFrame>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  account: {marginTop: spacing.md},
+  screen: {flex: 1, flexDirection: 'row', backgroundColor: colors.brandDark},
+  account: {marginTop: 'auto'},
 });

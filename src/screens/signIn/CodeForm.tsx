@@ -51,7 +51,10 @@ export function CodeForm({
   });
   const isRefused = hasErrorCode(verification.error, 'invalid_code');
   const refusalMessage = isRefused ? t('errors.api.invalid_code') : undefined;
-  const resendSeconds = resendDelay.remainingSeconds;
+  const resendSeconds = Math.max(
+    resendDelay.remainingSeconds,
+    cooldown.remainingSeconds,
+  );
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener(

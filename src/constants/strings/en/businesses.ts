@@ -10,7 +10,7 @@ export const businesses = {
   invitedAs: 'Invites you as {{role}}',
   accept: 'Accept',
   emptyTitle: 'Set up your stall',
-  emptyMessage: 'Create your own business, or ask its Owner to invite you.',
+  emptyMessage: 'Create your own business, or ask an Owner to invite you.',
   current: 'Current',
   checkInvites: 'Check for invites',
   noInvites: 'No invites for you yet',

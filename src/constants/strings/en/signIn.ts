@@ -1,6 +1,6 @@
 export const signIn = {
   title: 'Sign in',
-  tagline: 'Checkout and credit ledger for wholesale stalls',
+  tagline: 'Wholesale checkout and credit ledger',
   features: {
     speed: 'A sale in five taps',
     offline: 'Keeps selling without a network',
