@@ -7,6 +7,10 @@ export class MemoryStorage implements KeyValueStorage {
   /** A write that includes a key with this prefix fails as a whole. '' matches every key. */
   failingWritePrefix: string | null = null;
 
+  listKeys(prefix: string): string[] {
+    return [...this.values.keys()].filter(key => key.startsWith(prefix));
+  }
+
   async getAllKeys(): Promise<string[]> {
     return [...this.values.keys()];
   }

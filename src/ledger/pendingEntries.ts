@@ -8,7 +8,11 @@ import type {
 } from '../types/ledger';
 import type {BuyerIdMappings, QueueEntry} from '../types/queue';
 import {applyRecordToBuyer, buildPendingBuyer} from './pendingBuyers';
-import {buildPendingRecord, type RecordEntry} from './pendingRecords';
+import {
+  buildPendingRecord,
+  getDepositWithdrawal,
+  type RecordEntry,
+} from './pendingRecords';
 import {
   addSaleToTruckload,
   addSettlementLine,
@@ -97,7 +101,7 @@ function applyRecordEntry(rows: MutableRows, entry: RecordEntry): void {
   const buyer = buyerId ? rows.buyers.get(buyerId) : undefined;
   const record = buildPendingRecord(entry, rows.businessId, buyer);
   rows.newRecords.push(entry.postedRecord ?? record);
-  if (record.depositAfter < 0) {
+  if (getDepositWithdrawal(entry) > (buyer?.depositBalance ?? 0)) {
     // The deposit was spent on another device, so the server will reject this entry.
     return;
   }

@@ -24,6 +24,18 @@ const WALK_IN_BALANCES: Balances = {
   openSales: [],
 };
 
+/** Returns the amount that the buyer's deposit must cover. */
+export function getDepositWithdrawal({type, request}: RecordOperation): number {
+  switch (type) {
+    case 'sale':
+      return request.depositUsed;
+    case 'repayment':
+      return request.method === 'deposit' ? request.received : 0;
+    case 'deposit':
+      return 0;
+  }
+}
+
 /** Calculates the record that the server will store if `buyer` does not change first. */
 export function buildPendingRecord(
   entry: RecordEntry,

@@ -4,7 +4,10 @@ import {
   summarizeSale,
 } from '../../src/ledger/openSales';
 import {applyRecordToBuyer} from '../../src/ledger/pendingBuyers';
-import {buildPendingRecord} from '../../src/ledger/pendingRecords';
+import {
+  buildPendingRecord,
+  getDepositWithdrawal,
+} from '../../src/ledger/pendingRecords';
 import {getSaleStatus} from '../../src/ledger/saleTotals';
 import {calculateVoidEffect} from '../../src/ledger/voidEffects';
 import type {BuyerAccount, LedgerRecord} from '../../src/types/ledger';
@@ -150,15 +153,6 @@ function updateBuyer(
 ): void {
   const buyer = transaction.getRow('buyers', buyerId);
   transaction.saveRow('buyers', {...buyer, ...changes, deleted: false});
-}
-
-function getDepositWithdrawal({type, request}: RecordOperation): number {
-  if (type === 'sale') {
-    return request.depositUsed;
-  }
-  return type === 'repayment' && request.method === 'deposit'
-    ? request.received
-    : 0;
 }
 
 /** Applies `record` to its truckload or its covered sales with `sign` 1, or reverses it with -1. */

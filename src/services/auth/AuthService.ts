@@ -1,6 +1,6 @@
 import {createApi, type TokenSource} from '../../api/client';
 import {ConnectionError, hasErrorCode} from '../../api/errors';
-import type {StallbookApi} from '../../api/generated';
+import type {AuthSession, StallbookApi} from '../../api/generated';
 import type {JsonStorage} from '../../storage/JsonStorage';
 import {storageKeys, type StorageScope} from '../../storage/keys';
 import {
@@ -148,23 +148,34 @@ export class AuthService {
     }
   }
 
-  private async requestNewTokens({user, refreshToken}: Session): Promise<void> {
+  private async requestNewTokens(session: Session): Promise<void> {
+    const tokens = await this.fetchTokens(session.refreshToken);
+    await this.runExclusive(async () => {
+      const {session: currentSession, notice} = this.store.getState();
+      if (currentSession?.refreshToken !== session.refreshToken) {
+        return;
+      }
+      if (tokens) {
+        await this.saveSession({...currentSession, ...tokens}, notice);
+      } else {
+        await this.saveSession(null, {type: 'session_expired'});
+      }
+    });
+  }
+
+  /** Resolves with null if the server refuses `refreshToken`. */
+  private async fetchTokens(refreshToken: string): Promise<AuthSession | null> {
     try {
       const {data} = await this.anonymousApi.refreshSession({
         body: {refreshToken},
       });
-      await this.updateSession(
-        user.id,
-        session => ({...session, ...data}),
-        this.store.getState().notice,
-      );
+      return data;
     } catch (error) {
       if (hasErrorCode(error, 'invalid_token')) {
-        await this.updateSession(user.id, () => null, {
-          type: 'session_expired',
-        });
+        return null;
       }
-      throw error;
+      // An `ApiError` would be taken for the answer to the request that needed the token.
+      throw new ConnectionError(`Token refresh failed: ${String(error)}`);
     }
   }
 

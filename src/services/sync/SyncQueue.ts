@@ -14,12 +14,15 @@ import {createMutex} from '../../utils/createMutex';
 import {getDeviceCode} from '../../utils/ids';
 import {getCorrectedTime, type SyncContext} from './SyncContext';
 
+const MAX_RECENT_SAVE_COUNT = 100;
+
 /**
  * The only way in for writes that work offline. A save resolves once its entry is on disk, and
  * rejects with `StorageError` having changed nothing. Saving a `clientId` twice saves it once.
  */
 export class SyncQueue {
   private readonly runExclusive = createMutex();
+  private recentSaves: {clientId: string; result: unknown}[] = [];
 
   constructor(
     private readonly context: SyncContext,
@@ -33,7 +36,7 @@ export class SyncQueue {
     extraWrites: StorageWrites = {},
   ): Promise<DisplayRecord> {
     const {clientId} = input.request;
-    return this.runExclusive(async () => {
+    return this.saveOnce(clientId, async () => {
       if (!this.hasEntry(clientId)) {
         await this.persistRecordEntry(input, extraWrites);
       }
@@ -46,13 +49,33 @@ export class SyncQueue {
     extraWrites: StorageWrites = {},
   ): Promise<void> {
     const {clientId} = operation.request;
-    return this.runExclusive(async () => {
+    return this.saveOnce(clientId, async () => {
       if (!this.hasEntry(clientId)) {
         await this.persistEntry(
           {...operation, ...this.buildMetadata(clientId)},
           extraWrites,
         );
       }
+    });
+  }
+
+  /** Remembers results, because an entry can sync and leave the queue between two taps on Save. */
+  private saveOnce<Result>(
+    clientId: string,
+    saveEntry: () => Promise<Result>,
+  ): Promise<Result> {
+    return this.runExclusive(async () => {
+      const recentSave = this.recentSaves.find(
+        save => save.clientId === clientId,
+      );
+      if (recentSave) {
+        return recentSave.result as Result;
+      }
+      const result = await saveEntry();
+      this.recentSaves = this.recentSaves
+        .concat({clientId, result})
+        .slice(-MAX_RECENT_SAVE_COUNT);
+      return result;
     });
   }
 

@@ -1,4 +1,4 @@
-import {hasErrorCode, isRefusal} from '../../api/errors';
+import {hasErrorCode} from '../../api/errors';
 import {
   applyBuyerIdMappings,
   isAcknowledged,
@@ -12,7 +12,7 @@ import {
   updateSources,
 } from '../../store/ledgerStore';
 import type {QueueEntry, QueueEntryOf} from '../../types/queue';
-import {postEntry, postReviewItem} from './postEntry';
+import {isEntryRefusal, postEntry, postReviewItem} from './postEntry';
 import type {SyncContext} from './SyncContext';
 
 const MAX_INTERNAL_ERROR_COUNT = 5;
@@ -75,7 +75,7 @@ async function handleSendError(
     }
     await saveEntry(context, {...entry, internalErrorCount});
   }
-  if (!isRefusal(error) || error.code === 'not_a_member') {
+  if (!isEntryRefusal(error)) {
     throw error;
   }
   if (error.code === 'review_item_exists') {
@@ -112,12 +112,17 @@ async function uploadRejectedEntry(
     // A print event moves no money, so the Owner has nothing to decide.
     return deleteEntry(context, entry);
   }
-  const {version} = await postReviewItem(
+  const reviewItem = await postReviewItem(
     context,
     entry,
     entry.errorCode ?? 'validation_failed',
   );
-  await saveEntry(context, {...entry, acknowledgedVersion: version});
+  if (reviewItem) {
+    await saveEntry(context, {
+      ...entry,
+      acknowledgedVersion: reviewItem.version,
+    });
+  }
 }
 
 async function mergeDuplicateBuyer(

@@ -1,6 +1,7 @@
 import {hasErrorCode} from '../../api/errors';
 import {EventSocket} from '../../api/eventSocket';
 import type {StallbookApi} from '../../api/generated';
+import {isAcknowledged} from '../../ledger/pendingEntries';
 import {storageKeys, type StorageScope} from '../../storage/keys';
 import {loadLedger} from '../../storage/ledgerStorage';
 import {loadBusinessEntries} from '../../storage/queueStorage';
@@ -11,6 +12,7 @@ import {
 } from '../../store/syncStatusStore';
 import type {BuyerIdMappings, QueueEntry} from '../../types/queue';
 import type {AppServices} from '../openAppServices';
+import {createSessionSignal} from './createSessionSignal';
 import {flushSyncQueue} from './flushSyncQueue';
 import {pullChanges} from './pullChanges';
 import {getCorrectedTime, type SyncContext} from './SyncContext';
@@ -38,7 +40,8 @@ export async function openSyncService(
 ): Promise<SyncService> {
   const {storage} = app;
   const [ledger, entries, buyerIdMappings] = await Promise.all([
-    loadLedger(storage, scope),
+    // A snapshot replaces an unreadable cache. Nothing can replace an unreadable queue.
+    loadLedger(storage, scope).catch(() => null),
     loadBusinessEntries(storage, scope.businessId),
     storage.read<BuyerIdMappings>(
       storageKeys.buyerIdMappings(scope.businessId),
@@ -47,7 +50,7 @@ export async function openSyncService(
   const context: SyncContext = {
     scope,
     storage,
-    signal,
+    signal: createSessionSignal(app.auth.store, scope, signal),
     device: app.dependencies.device,
     api: app.auth.createUserApi(scope.userId, scope.businessId),
     statusStore: createSyncStatusStore(),
@@ -59,7 +62,9 @@ export async function openSyncService(
     }),
   };
   const orphanedEntries = new Set(
-    entries.filter(entry => entry.createdBy !== scope.userId),
+    entries.filter(
+      entry => entry.createdBy !== scope.userId && !isAcknowledged(entry),
+    ),
   );
   const loop = startSyncLoop(app, context, orphanedEntries);
   return {

@@ -1,4 +1,4 @@
-import {ConnectionError} from '../../api/errors';
+import {ConnectionError, isRefusal, type ApiError} from '../../api/errors';
 import type {LedgerRecord} from '../../types/ledger';
 import type {QueueEntry, QueueEntryOf} from '../../types/queue';
 import type {SyncContext} from './SyncContext';
@@ -6,6 +6,11 @@ import type {SyncContext} from './SyncContext';
 type StoredRow = {id: string; version: number} | LedgerRecord;
 
 export type ReviewableEntry = Exclude<QueueEntry, QueueEntryOf<'print_event'>>;
+
+/** True if the server refused one entry, and would not refuse the next for the same cause. */
+export function isEntryRefusal(error: unknown): error is ApiError {
+  return isRefusal(error) && error.code !== 'not_a_member';
+}
 
 export async function postEntry(
   context: SyncContext,
@@ -15,11 +20,12 @@ export async function postEntry(
   return verifyId(entry, data);
 }
 
+/** Resolves with null if the upload is refused, so that one entry cannot block the sync loop. */
 export async function postReviewItem(
   {api, signal}: SyncContext,
   entry: ReviewableEntry,
   errorCode: string,
-): Promise<StoredRow> {
+): Promise<StoredRow | null> {
   const {id, type, request, createdBy, createdAt} = entry;
   const body = {
     clientId: id,
@@ -29,8 +35,15 @@ export async function postReviewItem(
     createdBy,
     createdAt,
   };
-  const {data} = await api.createReviewItem({body, signal});
-  return verifyId(entry, data);
+  try {
+    const {data} = await api.createReviewItem({body, signal});
+    return verifyId(entry, data);
+  } catch (error) {
+    if (isEntryRefusal(error)) {
+      return null;
+    }
+    throw error;
+  }
 }
 
 function sendCreateRequest(

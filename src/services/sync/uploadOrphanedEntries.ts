@@ -1,11 +1,7 @@
-import {isRefusal} from '../../api/errors';
-import {
-  applyBuyerIdMappings,
-  isAcknowledged,
-} from '../../ledger/pendingEntries';
+import {applyBuyerIdMappings} from '../../ledger/pendingEntries';
 import {getEntryKey} from '../../storage/queueStorage';
 import type {QueueEntry} from '../../types/queue';
-import {postEntry, postReviewItem} from './postEntry';
+import {isEntryRefusal, postEntry, postReviewItem} from './postEntry';
 import type {SyncContext} from './SyncContext';
 
 /** The review cause of an entry whose author left the device before it was sent. */
@@ -17,37 +13,36 @@ export async function uploadOrphanedEntries(
   entries: Set<QueueEntry>,
 ): Promise<void> {
   const {scope, storage, ledgerStore} = context;
+  const {buyerIdMappings} = ledgerStore.getState();
   for (const entry of entries) {
-    if (!isAcknowledged(entry)) {
-      await uploadEntry(
-        context,
-        applyBuyerIdMappings(entry, ledgerStore.getState().buyerIdMappings),
-      );
+    const isUploaded = await uploadEntry(
+      context,
+      applyBuyerIdMappings(entry, buyerIdMappings),
+    );
+    if (isUploaded) {
       await storage.writeAndCompact({
         [getEntryKey(scope.businessId, entry)]: null,
       });
+      entries.delete(entry);
     }
-    entries.delete(entry);
   }
 }
 
+/** Resolves with false if the entry must stay on the device. A refused print event need not. */
 async function uploadEntry(
   context: SyncContext,
   entry: QueueEntry,
-): Promise<void> {
+): Promise<boolean> {
   if (entry.type !== 'print_event') {
-    await postReviewItem(
-      context,
-      entry,
-      entry.errorCode ?? ORPHANED_ENTRY_CODE,
-    );
-    return;
+    const errorCode = entry.errorCode ?? ORPHANED_ENTRY_CODE;
+    return (await postReviewItem(context, entry, errorCode)) !== null;
   }
   try {
     await postEntry(context, entry);
   } catch (error) {
-    if (!isRefusal(error) || error.code === 'not_a_member') {
+    if (!isEntryRefusal(error)) {
       throw error;
     }
   }
+  return true;
 }
