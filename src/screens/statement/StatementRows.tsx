@@ -2,12 +2,9 @@ import type {JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Statement, StatementMovement} from '../../api/generated';
-import {Amount} from '../../components/Amount';
 import {Text} from '../../components/Text';
-import {colors, type ColorName} from '../../constants/colors';
-import {radii, spacing} from '../../constants/spacing';
+import {spacing} from '../../constants/spacing';
 import {formatMoney, formatSignedMoney} from '../../ledger/money';
-import type {LabeledAmount} from '../../types/documents';
 import {formatDateTime} from '../../utils/dates';
 import {describeRecord, formatReceiptNo} from '../../utils/recordText';
 import {
@@ -30,38 +27,27 @@ export function StatementOpening({
 }: StatementOpeningProps): JSX.Element {
   const {t} = useTranslation();
   const {openingDebt, openingDeposit, closingDebt} = statement;
-  const figures: (LabeledAmount & {color?: ColorName})[] = [
-    {label: t('terms.openingDebt'), fen: openingDebt},
-    ...listDebtChanges(statement, t),
-    {
-      label: t('statement.closingDebt'),
-      fen: closingDebt,
-      color: closingDebt > 0 ? 'danger' : 'text',
-    },
-  ];
   return (
     <View>
       <DocumentHeading
         title={t('statement.title')}
         fields={listStatementFields(statement, t)}
+        figures={[
+          {label: t('terms.openingDebt'), fen: openingDebt},
+          ...listDebtChanges(statement, t),
+          {
+            label: t('statement.closingDebt'),
+            fen: closingDebt,
+            color: closingDebt > 0 ? 'danger' : 'text',
+          },
+        ]}
+        isNarrow={isNarrow}
       />
-      <View style={styles.summary}>
-        {figures.map(({label, fen, color}) => (
-          <View
-            key={label}
-            style={[styles.figure, isNarrow && styles.narrowFigure]}>
-            <Text variant="caption" color="textMuted">
-              {label}
-            </Text>
-            <Amount fen={fen} variant="title" color={color} fitLength={11} />
-          </View>
-        ))}
-      </View>
       <DocumentRow
         kind="header"
         title={t('terms.details')}
         cells={[
-          {text: t('statement.debtChange')},
+          {text: t('statement.debtChange'), variant: 'caption'},
           {text: t('statement.runningDebt')},
         ]}
         isStacked={isNarrow}
@@ -138,16 +124,5 @@ export function StatementClosing({
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.sm,
-    marginBottom: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.control,
-    backgroundColor: colors.background,
-  },
-  figure: {width: '25%'},
-  narrowFigure: {width: '50%'},
   emptyMessage: {paddingTop: spacing.xl, paddingBottom: spacing.md},
 });

@@ -1,12 +1,13 @@
 import {useState, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {hasErrorCode} from '../../api/errors';
 import {Button} from '../../components/Button';
 import {DateRangeSheet} from '../../components/DateRangeSheet';
 import {EmptyState} from '../../components/EmptyState';
 import {Icon} from '../../components/Icon';
 import {Strip} from '../../components/Strip';
+import {sizes, spacing} from '../../constants/spacing';
 import {useHistoryQuery} from '../../hooks/useHistoryQuery';
 import {useBuyer, useLedger} from '../../hooks/useLedger';
 import {useToday} from '../../hooks/useToday';
@@ -68,15 +69,17 @@ export function StatementScreen({
   return (
     <BusinessScreen title={t('statement.title')}>
       <Strip style={styles.strip}>
-        <Button
-          label={rangeLabel}
-          aria-label={`${t('common.dates.range')} ${rangeLabel}`}
-          icon="calendar-outline"
-          accessory={<Icon name="chevron-down" size={20} color="brand" />}
-          onPress={() => setIsDateSheetOpen(true)}
-          style={styles.dateButton}
-        />
-        {buyer && <ReminderButton buyer={buyer} />}
+        <View style={styles.controls}>
+          <Button
+            label={rangeLabel}
+            aria-label={`${t('common.dates.range')} ${rangeLabel}`}
+            icon="calendar-outline"
+            accessory={<Icon name="chevron-down" size={20} color="brand" />}
+            onPress={() => setIsDateSheetOpen(true)}
+            style={styles.dateButton}
+          />
+          {buyer && <ReminderButton buyer={buyer} />}
+        </View>
       </Strip>
       {statement ? (
         <DocumentFrame
@@ -102,6 +105,13 @@ export function StatementScreen({
 }
 
 const styles = StyleSheet.create({
-  strip: {justifyContent: 'space-between'},
+  strip: {justifyContent: 'center'},
+  controls: {
+    flex: 1,
+    maxWidth: sizes.contentColumn,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   dateButton: {flexShrink: 1},
 });

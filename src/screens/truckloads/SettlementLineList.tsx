@@ -9,6 +9,7 @@ import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {RecordStatusBadge} from '../../components/RecordStatusBadge';
 import {Text} from '../../components/Text';
+import {colors} from '../../constants/colors';
 import {spacing} from '../../constants/spacing';
 import {useIsOwner, useMember} from '../../hooks/useLedger';
 import {formatPercent} from '../../ledger/commissionRates';
@@ -77,13 +78,15 @@ export function SettlementLineList({
             icon="plus"
             variant="dashed"
             disabled={!isOwner}
+            accessory={
+              !isOwner && (
+                <Text variant="caption" color="textMuted">
+                  {t('truckloads.line.ownerOnly')}
+                </Text>
+              )
+            }
             onPress={onAdd}
           />
-        )}
-        {!isOwner && !settledAt && (
-          <Text variant="caption" color="textMuted" align="center">
-            {t('common.ownerOnly')}
-          </Text>
         )}
       </View>
     </View>
@@ -151,11 +154,14 @@ function LineAmount({
 const styles = StyleSheet.create({
   container: {flex: 1},
   rows: {flexGrow: 0},
-  emptyMessage: {paddingTop: spacing.xl, paddingBottom: spacing.md},
+  emptyMessage: {paddingVertical: spacing.xl},
   footer: {
-    gap: spacing.xs,
+    // Overlaps the last row's divider.
+    marginTop: -1,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
   },
   amount: {alignItems: 'flex-end'},
 });

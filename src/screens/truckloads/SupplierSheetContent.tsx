@@ -32,6 +32,8 @@ export function SupplierSheetContent({
 }: SupplierSheetContentProps): JSX.Element {
   const {t} = useTranslation();
   const {truckload} = sheet;
+  const {saleCount, salesTotal, netAmount} = truckload;
+  const linesTotal = calculateLinesTotal(truckload);
   const settlementAmounts = listSettlementAmounts(truckload, t);
   const columnTitles = [
     ...(isNarrow
@@ -44,6 +46,16 @@ export function SupplierSheetContent({
       <DocumentHeading
         title={t('truckloads.sheet.title')}
         fields={listTruckloadFields(truckload, t)}
+        figures={[
+          {label: t('truckloads.sales'), fen: salesTotal},
+          {label: t('truckloads.lines'), fen: linesTotal},
+          {
+            label: t('truckloads.netAmount'),
+            fen: netAmount,
+            color: netAmount < 0 ? 'danger' : 'brand',
+          },
+        ]}
+        isNarrow={isNarrow}
       />
       <DocumentRow
         kind="header"
@@ -62,10 +74,8 @@ export function SupplierSheetContent({
       ))}
       <DocumentRow
         kind="subtotal"
-        title={t('truckloads.sheet.salesTotal', {
-          saleCount: truckload.saleCount,
-        })}
-        cells={[{text: formatMoney(truckload.salesTotal)}]}
+        title={t('truckloads.sheet.salesTotal', {saleCount})}
+        cells={[{text: formatMoney(salesTotal)}]}
       />
       {settlementAmounts.length > 0 && (
         <View style={styles.lines}>
@@ -84,14 +94,11 @@ export function SupplierSheetContent({
           <DocumentRow
             kind="subtotal"
             title={t('truckloads.sheet.linesTotal')}
-            cells={[buildSignedCell(calculateLinesTotal(truckload))]}
+            cells={[buildSignedCell(linesTotal)]}
           />
         </View>
       )}
-      <DocumentTotal
-        label={t('truckloads.netAmount')}
-        fen={truckload.netAmount}
-      />
+      <DocumentTotal label={t('truckloads.netAmount')} fen={netAmount} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {SettlementLine, Truckload} from '../../api/generated';
 import {Amount} from '../../components/Amount';
 import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {colors, type ColorName} from '../../constants/colors';
@@ -41,26 +42,12 @@ export function TruckloadPanels({
   const [editedLine, setEditedLine] = useState<SettlementLine | 'new' | null>(
     null,
   );
-  const filters = useMemo(() => ({truckload: truckload.id}), [truckload.id]);
-  const report = useReport('sales', filters);
   const linesTotal = calculateLinesTotal(truckload);
   const panels = {
     sales: {
       title: t('truckloads.salesWithCount', {saleCount: truckload.saleCount}),
       total: {fen: truckload.salesTotal},
-      content: (
-        <ReportList
-          report={report}
-          hasBuyer
-          hasOutstanding={false}
-          emptyTitle={t('truckloads.noSales')}
-          emptyMessage={
-            truckload.status === 'open'
-              ? t('truckloads.noSalesHint')
-              : undefined
-          }
-        />
-      ),
+      content: <SalesList truckload={truckload} />,
     },
     lines: {
       title: t('truckloads.lines'),
@@ -85,6 +72,32 @@ export function TruckloadPanels({
         />
       )}
     </>
+  );
+}
+
+function SalesList({truckload}: {truckload: Truckload}): JSX.Element {
+  const {t} = useTranslation();
+  const filters = useMemo(() => ({truckload: truckload.id}), [truckload.id]);
+  const report = useReport('sales', filters);
+  // `saleCount` is known offline, but leaves out the void sales that the report lists.
+  if (truckload.saleCount === 0 && report.rows.length === 0) {
+    return (
+      <EmptyState
+        icon="cash-register"
+        title={t('truckloads.noSales')}
+        message={
+          truckload.status === 'open' ? t('truckloads.noSalesHint') : undefined
+        }
+      />
+    );
+  }
+  return (
+    <ReportList
+      report={report}
+      hasBuyer
+      hasOutstanding={false}
+      emptyTitle={t('truckloads.noSales')}
+    />
   );
 }
 

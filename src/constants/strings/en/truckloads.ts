@@ -60,6 +60,7 @@ export const truckloads = {
   },
   line: {
     add: 'Add line',
+    ownerOnly: '(Owner only)',
     editTitle: 'Edit line',
     label: 'What it is for',
     typedLabel: 'Or type another label',

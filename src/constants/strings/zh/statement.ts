@@ -3,7 +3,7 @@ import type {ChineseStrings} from '../types';
 
 export const statement: ChineseStrings<typeof english> = {
   title: '对账单',
-  period: '对账日期',
+  period: '日期',
   debtAdded: '本期新欠',
   debtCleared: '本期已还/减免',
   closingDebt: '期末欠款',

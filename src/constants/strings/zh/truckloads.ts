@@ -61,6 +61,7 @@ export const truckloads: ChineseStrings<typeof english> = {
   },
   line: {
     add: '添加一项',
+    ownerOnly: '（只有老板能加）',
     editTitle: '修改这一项',
     label: '项目',
     typedLabel: '或者自己填项目名称',
