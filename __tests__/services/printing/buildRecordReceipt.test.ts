@@ -174,6 +174,12 @@ describe('a credit note', () => {
     ]);
   });
 
+  test('for a buyer who owed nothing shows no debt', () => {
+    const creditNote = buildCreditNote({debtBefore: 0, excessAmount: 5_040});
+
+    expect(readLines(creditNote).join('\n')).not.toContain('debt');
+  });
+
   test('shows a remainder that was paid out', () => {
     expectLines(buildCreditNote({method: 'cash'}), ['Refunded (Cash) 20.40']);
   });

@@ -9,13 +9,16 @@ import {PrintJobRow} from './PrintJobRow';
 /** A dialog's framed list of jobs, which scrolls to follow the printing. */
 export function PrintJobList({jobs}: {jobs: readonly PrintJob[]}): JSX.Element {
   const scrollRef = useRef<ScrollView>(null);
+  const meanRowHeightRef = useRef<number>(sizes.row);
   // The half row shows that the list scrolls.
-  const visibleRowCount = useLayout().isShort ? 3.5 : 4.5;
+  const visibleRowCount = useLayout().isShort ? 2.5 : 4.5;
   const currentIndex = jobs.findIndex(job => job.state !== 'done');
 
   useEffect(() => {
     if (currentIndex > 0) {
-      scrollRef.current?.scrollTo({y: (currentIndex - 1) * sizes.row});
+      scrollRef.current?.scrollTo({
+        y: (currentIndex - 1) * meanRowHeightRef.current,
+      });
     }
   }, [currentIndex]);
 
@@ -23,6 +26,9 @@ export function PrintJobList({jobs}: {jobs: readonly PrintJob[]}): JSX.Element {
     <ScrollView
       ref={scrollRef}
       nestedScrollEnabled
+      onContentSizeChange={(_width, height) => {
+        meanRowHeightRef.current = height / jobs.length;
+      }}
       style={[styles.frame, {maxHeight: visibleRowCount * sizes.row}]}>
       <View role="list" style={styles.rows}>
         {jobs.map(job => (

@@ -120,7 +120,7 @@ export function buildCreditNoteBlocks(
     ...buildOptionalRow(t('receipts.debtReduction'), amount - excessAmount),
     ...buildOptionalRow(excessLabel, excessAmount),
     ...includeIf(
-      creditNote.buyerId !== null,
+      creditNote.debtBefore > 0,
       buildAmountRow(t('receipts.previousDebt'), creditNote.debtBefore),
       buildRemainingDebtRow(creditNote.debtAfter, t),
     ),
