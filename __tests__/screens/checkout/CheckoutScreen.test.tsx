@@ -75,7 +75,7 @@ test('a failed storage write keeps the form, which can be saved again', async ()
   await waitForServerDebt(account, 500);
 });
 
-test('a key press renders only the controls of its line and the total', async () => {
+test('a key press renders no control but its field and the total', async () => {
   await openSale();
   pressButton(/^Leeks/);
   pressButton('3');
@@ -89,7 +89,7 @@ test('a key press renders only the controls of its line and the total', async ()
   pressButton('7');
 
   expect(touchableSpy.mock.calls.map(([props]) => props['aria-label'])).toEqual(
-    ['Quantity 7', 'Price 2.00', 'Remove Onions', 'Total ¥20.00'],
+    ['Quantity 7', 'Total ¥20.00'],
   );
 });
 

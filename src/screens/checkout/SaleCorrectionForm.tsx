@@ -7,11 +7,8 @@ import type {TFunction} from 'i18next';
 import {useEffect, useState, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
-import {Button} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
-import {Notice} from '../../components/Notice';
 import {useDisabledReason} from '../../hooks/useDisabledReason';
-import {useLayout} from '../../hooks/useLayout';
 import {useLedger} from '../../hooks/useLedger';
 import type {SaleRequest} from '../../ledger/draftAmounts';
 import {formatYuan} from '../../ledger/money';
@@ -24,6 +21,7 @@ import {createCheckoutStore} from '../../store/checkoutStore';
 import type {Correction} from '../../types/corrections';
 import {CorrectionDialog} from '../records/CorrectionDialog';
 import {SaleForm} from './form/SaleForm';
+import {SaveButton} from './form/SaveButton';
 import {
   CorrectionFormContext,
   useDraftValidation,
@@ -70,10 +68,8 @@ export function SaleCorrectionForm({
 
   return (
     <CorrectionFormContext value={form}>
-      {prefillNotice !== '' && !isChanged && (
-        <Notice isBanner tone="warning" message={prefillNotice} />
-      )}
       <SaleForm
+        notice={isChanged ? undefined : prefillNotice}
         saveControls={
           <CorrectionSaveButton
             correction={correction}
@@ -125,17 +121,14 @@ function CorrectionSaveButton({
   onSaved,
 }: CorrectionSaveButtonProps): JSX.Element {
   const {t} = useTranslation();
-  const {isShort} = useLayout();
   const disabledReason = useDisabledReason('owner', 'connection');
   const validateDraft = useDraftValidation();
   const [request, setRequest] = useState<SaleRequest>();
   return (
     <>
-      <Button
-        label={disabledReason ?? t('common.save')}
-        variant="commit"
-        isLarge={!isShort}
-        disabled={disabledReason !== undefined}
+      <SaveButton
+        label={t('common.save')}
+        disabledReason={disabledReason}
         onPress={() => setRequest(validateDraft()?.request)}
       />
       {request && (

@@ -41,7 +41,7 @@ export function useCheckoutLayout(): CheckoutLayout {
 
 /** `otherHeight` is what everything above and below the four rows of keys needs. */
 const KEY_BUDGETS = {
-  phone: {otherHeight: 592, maxKeyHeight: 56},
+  phone: {otherHeight: 608, maxKeyHeight: 56},
   landscape: {otherHeight: 492, maxKeyHeight: 64},
   portrait: {otherHeight: 900, maxKeyHeight: 64},
 };

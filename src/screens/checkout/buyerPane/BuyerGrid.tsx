@@ -9,6 +9,9 @@ interface GridItem {
   id: string | null;
 }
 
+/** In points. Short, because a search keystroke renders every mounted tile. */
+const DRAW_DISTANCE = 100;
+
 const WALK_IN_ITEMS: GridItem[] = [{id: null}];
 
 function getItemKey(item: GridItem): string {
@@ -52,6 +55,7 @@ export const BuyerGrid = memo(function BuyerGridView({
       key={columnCount}
       data={items}
       numColumns={columnCount}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getItemKey}
       renderItem={renderTile}
       keyboardShouldPersistTaps="handled"

@@ -6,8 +6,12 @@ import {isTruckloadClosed} from '../../../ledger/draftValidation';
 import {setTruckload} from '../../../store/saleFormActions';
 import {useFormStore, useSaleForm} from '../useSaleForm';
 
-/** The most urgent problem with the draft, if it has one. */
-export function FormNotice(): JSX.Element | null {
+/** The most urgent problem with the draft, or else `fallbackMessage`. */
+export function FormNotice({
+  fallbackMessage,
+}: {
+  fallbackMessage?: string;
+}): JSX.Element | null {
   const {t} = useTranslation();
   const store = useFormStore();
   const error = useSaleForm(state => state.error);
@@ -39,13 +43,14 @@ export function FormNotice(): JSX.Element | null {
       />
     );
   }
-  return (
-    failedWrite && (
-      <Notice
-        isBanner
-        tone={failedWrite === 'sale' ? 'danger' : 'warning'}
-        message={t(`checkout.failedWrite.${failedWrite}`)}
-      />
-    )
-  );
+  const message = failedWrite
+    ? t(`checkout.failedWrite.${failedWrite}`)
+    : fallbackMessage;
+  return message ? (
+    <Notice
+      isBanner
+      tone={failedWrite === 'sale' ? 'danger' : 'warning'}
+      message={message}
+    />
+  ) : null;
 }

@@ -12,30 +12,33 @@ import {calculateDraftLineAmount} from '../../../ledger/draftAmounts';
 import {formatMoney} from '../../../ledger/money';
 import {findNewerPrice} from '../../../ledger/productChoices';
 import {calculateWeights, formatQuantity} from '../../../ledger/quantity';
+import {findLine} from '../../../ledger/saleDraft';
 import {setLinePrice} from '../../../store/saleFormActions';
-import type {DraftLine} from '../../../types/saleDraft';
-import {useDraftBuyer, useFormStore} from '../useSaleForm';
+import {useDraftBuyer, useFormStore, useSaleForm} from '../useSaleForm';
 
 interface LineProductCellProps {
-  line: DraftLine;
+  lineId: string;
   hasAmount: boolean;
-  isFocused: boolean;
 }
 
 /** A line's product and weights. While it suggests a newer price, the whole cell applies it. */
 export function LineProductCell({
-  line,
+  lineId,
   hasAmount,
-  isFocused,
-}: LineProductCellProps): JSX.Element {
+}: LineProductCellProps): JSX.Element | null {
   const {t} = useTranslation();
   const store = useFormStore();
   const buyer = useDraftBuyer();
+  const line = useSaleForm(({draft}) => findLine(draft, lineId));
+  const isFocused = useSaleForm(({focus}) => focus.lineId === lineId);
   const newerPrice = useLedger(({productPrices}) =>
-    isFocused && buyer
+    isFocused && line && buyer
       ? findNewerPrice(line, buyer.lastPrices, productPrices)
       : undefined,
   );
+  if (!line) {
+    return null;
+  }
   const weights = line.weighing && calculateWeights(line.weighing);
   const details = (
     <>

@@ -10,82 +10,41 @@ import {sizes, spacing} from '../../../constants/spacing';
 import {calculateDraftLineAmount} from '../../../ledger/draftAmounts';
 import {findLine} from '../../../ledger/saleDraft';
 import {focusField, removeLine} from '../../../store/saleFormActions';
-import type {DraftFocus} from '../../../types/saleDraft';
+import type {DraftFocus, LineField} from '../../../types/saleDraft';
 import {useFormStore, useSaleForm} from '../useSaleForm';
 import {LineProductCell} from './LineProductCell';
 
-interface LineRowProps {
-  ref?: Ref<View>;
+interface LineCellProps {
   lineId: string;
   /** A table row has a column for the amount; otherwise the amount is below the product. */
   isTable: boolean;
 }
 
-function getFieldOfLine(
-  focus: DraftFocus | undefined,
-  lineId: string,
-): DraftFocus['field'] | undefined {
-  return focus?.lineId === lineId ? focus.field : undefined;
+interface LineRowProps extends LineCellProps {
+  ref?: Ref<View>;
 }
 
+/** Each cell subscribes for itself, so that a key press renders only its field and the amount. */
 export const LineRow = memo(function LineRowView({
   ref,
   lineId,
   isTable,
-}: LineRowProps): JSX.Element | null {
+}: LineRowProps): JSX.Element {
   const {t} = useTranslation();
   const store = useFormStore();
-  const line = useSaleForm(({draft}) => findLine(draft, lineId));
-  const focusedField = useSaleForm(({focus}) => getFieldOfLine(focus, lineId));
-  const invalidField = useSaleForm(({error}) =>
-    getFieldOfLine(error?.focus, lineId),
-  );
-  if (!line) {
-    return null;
-  }
+  const product = useSaleForm(({draft}) => findLine(draft, lineId)?.product);
   return (
     <View
       ref={ref}
       role="group"
-      aria-label={line.product}
+      aria-label={product}
       style={[styles.row, isTable && styles.tableRow]}>
-      <LineProductCell
-        line={line}
-        hasAmount={!isTable}
-        isFocused={focusedField !== undefined}
-      />
-      <NumberField
-        label={t('terms.quantity')}
-        text={line.quantityText}
-        unit={line.unit}
-        fitLength={isTable ? 7 : 6}
-        isFocused={focusedField === 'quantity'}
-        isInvalid={invalidField === 'quantity'}
-        onPress={() => focusField(store, {field: 'quantity', lineId})}
-        style={isTable ? styles.quantityColumn : styles.compactQuantity}
-      />
-      <NumberField
-        label={t('terms.unitPrice')}
-        text={line.priceText}
-        placeholder="0.00"
-        fitLength={6}
-        isFocused={focusedField === 'price'}
-        isInvalid={invalidField === 'price'}
-        onPress={() => focusField(store, {field: 'price', lineId})}
-        style={isTable ? styles.priceColumn : styles.compactPrice}
-      />
-      {isTable && (
-        <View style={styles.amountColumn}>
-          <Amount
-            fen={calculateDraftLineAmount(line)}
-            hasSymbol={false}
-            align="right"
-            fitLength={10}
-          />
-        </View>
-      )}
+      <LineProductCell lineId={lineId} hasAmount={!isTable} />
+      <QuantityField lineId={lineId} isTable={isTable} />
+      <PriceField lineId={lineId} isTable={isTable} />
+      {isTable && <AmountCell lineId={lineId} />}
       <Button
-        label={t('checkout.lines.remove', {product: line.product})}
+        label={t('checkout.lines.remove', {product})}
         icon="close"
         isIconOnly
         variant="muted"
@@ -94,6 +53,69 @@ export const LineRow = memo(function LineRowView({
     </View>
   );
 });
+
+interface FocusProps {
+  isFocused: boolean;
+  isInvalid: boolean;
+  onPress(): void;
+}
+
+function useFocusProps(lineId: string, field: LineField): FocusProps {
+  const store = useFormStore();
+  const isOwnField = (focus?: DraftFocus): boolean =>
+    focus?.lineId === lineId && focus.field === field;
+  return {
+    isFocused: useSaleForm(({focus}) => isOwnField(focus)),
+    isInvalid: useSaleForm(({error}) => isOwnField(error?.focus)),
+    onPress: () => focusField(store, {field, lineId}),
+  };
+}
+
+function QuantityField({lineId, isTable}: LineCellProps): JSX.Element {
+  const {t} = useTranslation();
+  const text = useSaleForm(({draft}) => findLine(draft, lineId)?.quantityText);
+  const unit = useSaleForm(({draft}) => findLine(draft, lineId)?.unit);
+  const focusProps = useFocusProps(lineId, 'quantity');
+  return (
+    <NumberField
+      {...focusProps}
+      label={t('terms.quantity')}
+      text={text ?? ''}
+      unit={unit}
+      fitLength={isTable ? 7 : 6}
+      style={isTable ? styles.quantityColumn : styles.compactQuantity}
+    />
+  );
+}
+
+function PriceField({lineId, isTable}: LineCellProps): JSX.Element {
+  const {t} = useTranslation();
+  const text = useSaleForm(({draft}) => findLine(draft, lineId)?.priceText);
+  const focusProps = useFocusProps(lineId, 'price');
+  return (
+    <NumberField
+      {...focusProps}
+      label={t('terms.unitPrice')}
+      text={text ?? ''}
+      placeholder="0.00"
+      fitLength={6}
+      style={isTable ? styles.priceColumn : styles.compactPrice}
+    />
+  );
+}
+
+function AmountCell({lineId}: {lineId: string}): JSX.Element {
+  const line = useSaleForm(({draft}) => findLine(draft, lineId));
+  return (
+    <Amount
+      fen={line ? calculateDraftLineAmount(line) : 0}
+      hasSymbol={false}
+      align="right"
+      fitLength={10}
+      style={styles.amountColumn}
+    />
+  );
+}
 
 export function LineTableHeader(): JSX.Element {
   const {t} = useTranslation();

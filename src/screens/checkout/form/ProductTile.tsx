@@ -1,4 +1,4 @@
-import type {JSX} from 'react';
+import {memo, type JSX} from 'react';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import type {ProductPrice} from '../../../api/generated';
 import {Text} from '../../../components/Text';
@@ -14,7 +14,7 @@ interface ProductTileProps {
   sizeStyle?: StyleProp<ViewStyle>;
 }
 
-export function ProductTile({
+export const ProductTile = memo(function ProductTileView({
   price,
   onPress,
   sizeStyle = styles.fitted,
@@ -32,7 +32,7 @@ export function ProductTile({
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

@@ -1,4 +1,4 @@
-import {useState, type JSX} from 'react';
+import {useCallback, useState, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -38,9 +38,10 @@ function BuyerProductTiles(): JSX.Element {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasTiles = tilePrices.length > 0;
 
-  function addProduct(choice: ProductChoice): void {
-    addLine(store, choice);
-  }
+  const addProduct = useCallback(
+    (choice: ProductChoice) => addLine(store, choice),
+    [store],
+  );
 
   const otherButton = (
     <Button

@@ -19,12 +19,14 @@ import {ProductTiles} from './ProductTiles';
 import {SaleTotalBar} from './SaleTotalBar';
 import {TruckloadChips, TruckloadSelect} from './TruckloadChoices';
 
-/** Arranges the form. It reads no draft state, so a key press renders only the parts that change. */
-export function SaleForm({
-  saveControls,
-}: {
+interface SaleFormProps {
+  /** Shown below the lines while the draft has no problem of its own. */
+  notice?: string;
   saveControls: ReactNode;
-}): JSX.Element {
+}
+
+/** Arranges the form. It reads no draft state, so a key press renders only the parts that change. */
+export function SaleForm({notice, saveControls}: SaleFormProps): JSX.Element {
   const {t} = useTranslation();
   const {isPhone, isLandscape, isShort, paymentPaneWidth, keyHeight} =
     useCheckoutLayout();
@@ -63,7 +65,7 @@ export function SaleForm({
               <LineList />
             </>
           )}
-          <FormNotice />
+          <FormNotice fallbackMessage={notice} />
           {!isPhone && !isTotalOnly && <FormToolbar />}
           <SaleTotalBar isExpandable={isPhone && !isTotalOnly} />
         </View>

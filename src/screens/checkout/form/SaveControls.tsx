@@ -1,15 +1,15 @@
 import type {JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
 import {showToast} from '../../../components/Toast';
-import {sizes, spacing} from '../../../constants/spacing';
+import {spacing} from '../../../constants/spacing';
 import {useLayout} from '../../../hooks/useLayout';
 import {useIsPrintEnabled, usePrintAfterSave} from '../../../hooks/usePrinting';
 import {useBusinessServices} from '../../../hooks/useServices';
 import {formatYuan} from '../../../ledger/money';
 import {PrintToggle} from '../../printing/PrintToggle';
 import {useBuyerName, useDraftValidation, useSaleForm} from '../useSaleForm';
+import {SaveButton} from './SaveButton';
 
 /** The print toggle and Save. Save is disabled without a buyer, which absorbs a late second tap. */
 export function SaveControls(): JSX.Element {
@@ -50,13 +50,12 @@ export function SaveControls(): JSX.Element {
   return (
     <View style={!isStacked && styles.row}>
       <PrintToggle isIconOnly={!isStacked} />
-      <Button
-        label={buyerId === undefined ? t('checkout.buyers.choose') : saveLabel}
-        variant="commit"
-        isLarge
-        disabled={buyerId === undefined}
+      <SaveButton
+        label={saveLabel}
+        disabledReason={
+          buyerId === undefined ? t('checkout.buyers.choose') : undefined
+        }
         onPress={saveSale}
-        style={[!isStacked && styles.sideButton, isShort && styles.shortButton]}
       />
     </View>
   );
@@ -64,6 +63,4 @@ export function SaveControls(): JSX.Element {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  sideButton: {flex: 1, paddingHorizontal: spacing.xs},
-  shortButton: {minHeight: sizes.touchTarget},
 });

@@ -1,6 +1,7 @@
-import {useMemo, useState, type JSX} from 'react';
+import {useState, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useShallow} from 'zustand/react/shallow';
 import type {Truckload} from '../../../api/generated';
 import {Button} from '../../../components/Button';
 import {Icon} from '../../../components/Icon';
@@ -25,11 +26,11 @@ interface TruckloadChoices {
 }
 
 function useTruckloadChoices(): TruckloadChoices {
-  const openTruckloads = useLedger(view => view.openTruckloads);
   const truckloadId = useSaleForm(({draft}) => draft.truckloadId);
-  const truckloads = useMemo(
-    () => buildTruckloadList(openTruckloads, [], {status: 'open', search: ''}),
-    [openTruckloads],
+  const truckloads = useLedger(
+    useShallow(view =>
+      buildTruckloadList(view.openTruckloads, [], {status: 'open', search: ''}),
+    ),
   );
   return {
     truckloads,

@@ -160,7 +160,7 @@ export function WeighingSheet({
 const styles = StyleSheet.create({
   body: {rowGap: spacing.md, columnGap: spacing.xl},
   sideBySide: {flexDirection: 'row'},
-  column: {gap: spacing.md},
+  column: {justifyContent: 'space-between', gap: spacing.md},
   fill: {flex: 1},
   grossList: {flexGrow: 0, maxHeight: 104},
   grossFields: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
