@@ -57,7 +57,13 @@ export function BuyerStrip({accessory}: {accessory: ReactNode}): JSX.Element {
             </View>
           )}
           <View style={styles.badges}>
-            {buyer && <BalanceBadges buyer={buyer} isLarge={hasLargeBadges} />}
+            {buyer && (
+              <BalanceBadges
+                buyer={buyer}
+                isSingle={hasName && isPhone && isShort}
+                isLarge={hasLargeBadges}
+              />
+            )}
             {buyerId === null && (
               <Badge
                 label={t('checkout.buyers.paysNow')}
@@ -74,34 +80,37 @@ export function BuyerStrip({accessory}: {accessory: ReactNode}): JSX.Element {
   );
 }
 
+interface BalanceBadgesProps {
+  buyer: BuyerAccount;
+  isLarge: boolean;
+  /** With room for one badge, a deposit is shown instead of the debt, because the sale can use it. */
+  isSingle: boolean;
+}
+
 function BalanceBadges({
   buyer,
   isLarge,
-}: {
-  buyer: BuyerAccount;
-  isLarge: boolean;
-}): JSX.Element {
+  isSingle,
+}: BalanceBadgesProps): JSX.Element {
   const {t} = useTranslation();
-  const {debtBalance, depositBalance} = buyer;
+  const hasDebt = buyer.debtBalance > 0;
+  const hasDeposit = buyer.depositBalance > 0;
+  const debtLabel = hasDebt
+    ? t('checkout.buyers.debt', {amount: formatYuan(buyer.debtBalance)})
+    : t('checkout.buyers.noDebt');
   return (
     <>
-      {debtBalance > 0 ? (
+      {!(isSingle && hasDeposit) && (
         <Badge
-          label={t('checkout.buyers.debt', {amount: formatYuan(debtBalance)})}
-          tone="danger"
-          isLarge={isLarge}
-        />
-      ) : (
-        <Badge
-          label={t('checkout.buyers.noDebt')}
-          tone="neutral"
+          label={debtLabel}
+          tone={hasDebt ? 'danger' : 'neutral'}
           isLarge={isLarge}
         />
       )}
-      {depositBalance > 0 && (
+      {hasDeposit && (
         <Badge
           label={t('checkout.buyers.deposit', {
-            amount: formatYuan(depositBalance),
+            amount: formatYuan(buyer.depositBalance),
           })}
           tone="success"
           isLarge={isLarge}
