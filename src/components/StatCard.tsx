@@ -12,6 +12,8 @@ interface StatCardProps {
   fen: number | undefined;
   color?: ColorName;
   caption?: string;
+  /** For a card of fixed width: the number of characters that fit at full size. */
+  fitLength?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +23,7 @@ export function StatCard({
   fen,
   color = 'text',
   caption,
+  fitLength,
   style,
 }: StatCardProps): JSX.Element {
   const {isPhone, isShort} = useLayout();
@@ -41,6 +44,7 @@ export function StatCard({
       ) : (
         <Amount
           fen={fen}
+          fitLength={fitLength}
           variant={variant}
           color={fen === 0 ? 'text' : color}
         />

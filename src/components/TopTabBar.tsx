@@ -31,6 +31,9 @@ function TopTabBar({
             <Touchable
               key={route.key}
               role="tab"
+              aria-label={
+                descriptors[route.key]?.options.tabBarAccessibilityLabel
+              }
               aria-selected={isSelected}
               onPress={() => navigation.navigate(route.name)}
               style={[
