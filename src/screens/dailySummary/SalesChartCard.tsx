@@ -70,6 +70,7 @@ export function SalesChartCard({days}: {days: DailySales[]}): JSX.Element {
             height={CHART_HEIGHT}
             theme={CHART_THEME}
             yTickCount={4}
+            showHorizontalGridLines
             formatXLabel={date => formatMonthDay(String(date), language)}
             formatYLabel={fen => formatAxisAmount(fen, language)}
             selectedBar={{dataIndex: selectedIndex, seriesKey: SERIES_KEY}}

@@ -12,6 +12,8 @@ import {CollectedCard} from './CollectedCard';
 import {SalesChartCard} from './SalesChartCard';
 import {describeDebtAge, listFigures} from './summaryRows';
 
+const FIGURE_FIT_LENGTH = 11;
+const PORTRAIT_FIGURE_FIT_LENGTH = 9;
 const DEBT_AGE_COLORS = ['brand', 'accent', 'warning', 'danger'] as const;
 
 interface SummaryCardsProps {
@@ -24,7 +26,7 @@ export function SummaryCards({
   countedCash,
 }: SummaryCardsProps): JSX.Element {
   const {t} = useTranslation();
-  const {isPhone} = useLayout();
+  const {isPhone, isLandscape} = useLayout();
   return (
     <ScrollView contentContainerStyle={[styles.column, styles.content]}>
       <View style={styles.figures}>
@@ -32,6 +34,11 @@ export function SummaryCards({
           <StatCard
             key={figure.label}
             {...figure}
+            fitLength={
+              isPhone || isLandscape
+                ? FIGURE_FIT_LENGTH
+                : PORTRAIT_FIGURE_FIT_LENGTH
+            }
             style={isPhone ? styles.phoneFigure : styles.tabletFigure}
           />
         ))}
@@ -40,6 +47,16 @@ export function SummaryCards({
         <View style={[styles.column, !isPhone && styles.fill]}>
           <CashCard totals={summary.totals} countedCash={countedCash} />
           <CollectedCard summary={summary} />
+          <BarListCard
+            title={t('dailySummary.debt.title')}
+            total={summary.debtTotal}
+            emptyText={t('dailySummary.debt.empty')}
+            bars={summary.debtByAge.map((bucket, index) => ({
+              label: describeDebtAge(bucket, t),
+              fen: bucket.amount,
+              color: DEBT_AGE_COLORS[index],
+            }))}
+          />
         </View>
         <View style={[styles.column, !isPhone && styles.fill]}>
           <SalesChartCard days={summary.dailySales} />
@@ -52,16 +69,6 @@ export function SummaryCards({
               fen: amount,
             }))}
           />
-          <BarListCard
-            title={t('dailySummary.debt.title')}
-            total={summary.debtTotal}
-            emptyText={t('dailySummary.debt.empty')}
-            bars={summary.debtByAge.map((bucket, index) => ({
-              label: describeDebtAge(bucket, t),
-              fen: bucket.amount,
-              color: DEBT_AGE_COLORS[index],
-            }))}
-          />
         </View>
       </View>
     </ScrollView>
@@ -71,9 +78,9 @@ export function SummaryCards({
 const styles = StyleSheet.create({
   content: {padding: spacing.lg},
   column: {gap: spacing.md},
-  figures: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  phoneFigure: {minWidth: '46%'},
-  tabletFigure: {minWidth: '23%'},
+  figures: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  phoneFigure: {flexBasis: '46%'},
+  tabletFigure: {flexBasis: '22%'},
   sideBySide: {flexDirection: 'row', alignItems: 'flex-start'},
   fill: {flex: 1},
 });

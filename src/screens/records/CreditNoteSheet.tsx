@@ -16,7 +16,7 @@ import {useLayout} from '../../hooks/useLayout';
 import {formatYuan} from '../../ledger/money';
 import {formatReceiptNo} from '../../utils/recordText';
 import {CASH_OR_TRANSFER, MethodControl} from '../payments/MethodControl';
-import {BalanceBefore} from '../payments/PaymentBalances';
+import {BalanceAfter, BalanceBefore} from '../payments/PaymentBalances';
 import {PaymentColumns} from '../payments/PaymentColumns';
 import {PrintToggle} from '../printing/PrintToggle';
 import {listCreditNoteRows} from './amountRows';
@@ -70,6 +70,13 @@ export function CreditNoteSheet({
             <AmountList rows={splitRows} />
           </Card>
           <Notice tone="brand" message={t('records.creditNote.hint')} />
+          <View style={styles.footer}>
+            <BalanceAfter
+              label={t('records.creditNote.outstandingAfter')}
+              fen={form.outstandingAfter}
+              isStacked={false}
+            />
+          </View>
         </>
       )}
     </>
@@ -86,7 +93,7 @@ export function CreditNoteSheet({
           <Text variant="captionBold" color="brand">
             {splitRows
               .map(row => `${row.label} ${formatYuan(row.fen)}`)
-              .join(t('common.listSeparator'))}
+              .join(' · ')}
           </Text>
         )}
         {form.hasMethod && (
@@ -143,5 +150,6 @@ export function CreditNoteSheet({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.sm},
+  footer: {marginTop: 'auto'},
   fill: {flex: 1},
 });

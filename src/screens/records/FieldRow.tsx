@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  value: {flex: 1, paddingVertical: spacing.sm},
+  value: {flex: 1, minWidth: 0, paddingVertical: spacing.sm},
 });

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
   },
   productRow: {flexDirection: 'row', gap: spacing.md},
-  product: {flex: 1},
+  product: {flex: 1, minWidth: 0},
   totals: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -20,6 +20,7 @@ interface CreditNoteForm {
   amount: AmountField;
   maxAmount: number;
   excessAmount: number;
+  outstandingAfter: number;
   /** False if even `maxAmount` leaves no excess, so that `method` has no effect. */
   hasMethod: boolean;
   method: PaymentMethod;
@@ -89,6 +90,7 @@ export function useCreditNoteForm(
     amount,
     maxAmount,
     excessAmount: calculateCreditExcess(sale, amount.value),
+    outstandingAfter: Math.max(0, sale.outstanding - amount.value),
     hasMethod: calculateCreditExcess(sale, maxAmount) > 0,
     method,
     setMethod,

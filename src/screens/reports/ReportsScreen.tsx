@@ -1,8 +1,12 @@
-import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import {useState, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {renderTopTabBar} from '../../components/TopTabBar';
 import {colors} from '../../constants/colors';
+import {useLayout} from '../../hooks/useLayout';
 import type {DateSelection} from '../../utils/dateRanges';
 import {BusinessScreen} from '../common/BusinessScreen';
 import {DailySummaryPane} from '../dailySummary/DailySummaryPane';
@@ -15,10 +19,22 @@ const Tabs = createBottomTabNavigator<ReportTabsParamList>();
 
 export function ReportsScreen(): JSX.Element {
   const {t} = useTranslation();
+  const {isPhone} = useLayout();
   const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
   const [dates, setDates] = useState<DateSelection>('today');
   // Unpaid Sales has its own range, so that choosing a day elsewhere hides no old debt.
   const [unpaidDates, setUnpaidDates] = useState<DateSelection>('all');
+
+  function buildTabOptions(
+    tab: keyof ReportTabsParamList,
+    title: string,
+  ): BottomTabNavigationOptions {
+    return {
+      title: isPhone ? t(`reports.shortTabs.${tab}`) : title,
+      tabBarAccessibilityLabel: title,
+    };
+  }
+
   return (
     <BusinessScreen title={t('common.sections.reports')}>
       <Tabs.Navigator
@@ -33,7 +49,7 @@ export function ReportsScreen(): JSX.Element {
           <Tabs.Screen
             key={tab}
             name={tab}
-            options={{title: t(`reports.tabs.${tab}`)}}>
+            options={buildTabOptions(tab, t(`reports.tabs.${tab}`))}>
             {() => (
               <ReportPane
                 tab={tab}
@@ -48,7 +64,7 @@ export function ReportsScreen(): JSX.Element {
         <Tabs.Screen
           name="dailySummary"
           component={DailySummaryPane}
-          options={{title: t('dailySummary.title')}}
+          options={buildTabOptions('dailySummary', t('dailySummary.title'))}
         />
       </Tabs.Navigator>
     </BusinessScreen>

@@ -136,10 +136,10 @@ function SelectionSummary({records}: {records: DisplayRecord[]}): JSX.Element {
 
 const styles = StyleSheet.create({
   phoneBar: {gap: spacing.sm, paddingHorizontal: spacing.md},
-  phoneButton: {flexShrink: 1, paddingHorizontal: 10},
+  phoneButton: {flexShrink: 1, paddingHorizontal: spacing.sm},
   summary: {
     flex: 1,
-    minWidth: 104,
+    minWidth: 100,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -5,6 +5,13 @@ export const reports = {
     paid: 'Paid Sales',
     repayments: 'Repayments',
   },
+  shortTabs: {
+    sales: 'Sales',
+    unpaid: 'Unpaid',
+    paid: 'Paid',
+    repayments: 'Repayments',
+    dailySummary: 'Daily',
+  },
   empty: 'No records in this range',
   showAllDates: 'Show all dates',
   offlineNotice:

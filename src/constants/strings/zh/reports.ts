@@ -8,6 +8,13 @@ export const reports: ChineseStrings<typeof english> = {
     paid: '已结清',
     repayments: '还款记录',
   },
+  shortTabs: {
+    sales: '全部销售',
+    unpaid: '欠款单',
+    paid: '已结清',
+    repayments: '还款',
+    dailySummary: '日报',
+  },
   empty: '这段时间没有记录',
   showAllDates: '看全部日期',
   offlineNotice: '没有网络，只显示本机已有的记录，联网后才能导出。',
