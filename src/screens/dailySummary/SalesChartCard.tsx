@@ -55,6 +55,7 @@ export function SalesChartCard({days}: {days: DailySales[]}): JSX.Element {
         <Amount fen={selectedDay.salesTotal} />
       </DetailRow>
       <View
+        testID="sales-chart"
         style={styles.chart}
         // A hidden screen reports a width of 0.
         onLayout={({nativeEvent}) =>

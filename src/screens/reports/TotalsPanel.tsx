@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
   },
   row: {flexDirection: 'row', gap: spacing.sm},
   fill: {flex: 1},
-  headlineCard: {minWidth: 140, paddingRight: spacing.xl},
+  headlineCard: {minWidth: 140},
   breakdownCard: {
     justifyContent: 'center',
     paddingLeft: spacing.lg,

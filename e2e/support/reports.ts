@@ -1,0 +1,111 @@
+import {expect} from '@playwright/test';
+import {randomUUID} from 'node:crypto';
+import {getFigure} from './buyers';
+
+/** `tab` is sales, unpaid, paid, repayments or dailySummary. */
+export async function openReport(app, tab = 'sales') {
+  const name = app.t(
+    tab === 'dailySummary' ? 'dailySummary.title' : `reports.tabs.${tab}`,
+  );
+  await app.openSection('reports');
+  await app.page.getByRole('tab', {name, exact: true}).click();
+}
+
+export function getRecordRows(app) {
+  return app.page.getByRole('button', {name: /(No\.|P-\w+-)\d+/});
+}
+
+export function getRecordRow(app, record, container = app.page) {
+  return container.getByRole('button', {
+    name: new RegExp(`No\\.${record.receiptNo}\\b`),
+  });
+}
+
+/** Returns a labelled figure or field. */
+export function getField(app, label, container = app.page) {
+  return getFigure(container, label);
+}
+
+/** Leaves out the screens behind the current one. */
+export function getVisibleText(app, text) {
+  return app.page.getByText(text).filter({visible: true});
+}
+
+/** On a phone, the buyer, clerk and truckload filters need the Filters sheet to be open. */
+export async function openFilter(app, label) {
+  await app.page
+    .getByRole('button', {name: new RegExp(`^${label} (?!.*No\\.)`)})
+    .click();
+  return app.waitForDialog(label);
+}
+
+export async function selectFilter(app, label, option) {
+  const sheet = await openFilter(app, label);
+  await sheet.getByText(option, {exact: true}).first().click();
+  await expect(sheet).toBeHidden();
+}
+
+export async function lookUpReceipt(app, receiptNo) {
+  const {t} = app;
+  await app.getButton(t('reports.lookup.title')).click();
+  const sheet = await app.waitForDialog(t('reports.lookup.title'));
+  await sheet.getByRole('textbox').fill(String(receiptNo));
+  await app.getButton(t('reports.lookup.find'), sheet).click();
+  return sheet;
+}
+
+export async function expectRecordDetail(app, record) {
+  await expect(
+    app.page.getByRole('heading', {
+      name: `No.${record.receiptNo}`,
+      exact: true,
+    }),
+  ).toBeVisible();
+}
+
+export async function openRecord(app, record) {
+  await openReport(app);
+  const sheet = await lookUpReceipt(app, record.receiptNo);
+  await expect(sheet).toBeHidden();
+  await expectRecordDetail(app, record);
+}
+
+export async function createSales(account, buyer, saleCount) {
+  const sales = [];
+  while (sales.length < saleCount) {
+    sales.push(await account.createSale(buyer, {total: 1_000}));
+  }
+  return sales;
+}
+
+export async function createCreditNote(account, sale, fields) {
+  const {data} = await account.api.createCreditNote({
+    body: {
+      clientId: randomUUID(),
+      deviceId: sale.deviceId,
+      saleId: sale.id,
+      reason: 'Spoiled',
+      ...fields,
+    },
+  });
+  return data;
+}
+
+export function voidRecord(account, record, reason = 'Mistake') {
+  return account.api.voidRecord({path: {recordId: record.id}, body: {reason}});
+}
+
+export async function fetchTruckload(account, truckload) {
+  const {data} = await account.api.getTruckload({
+    path: {truckloadId: truckload.id},
+  });
+  return data;
+}
+
+export async function settleTruckload(account, truckload) {
+  const {netAmount} = await fetchTruckload(account, truckload);
+  await account.api.settleTruckload({
+    path: {truckloadId: truckload.id},
+    body: {expectedNetAmount: netAmount},
+  });
+}
