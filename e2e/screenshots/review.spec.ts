@@ -123,7 +123,7 @@ test('records left by a colleague', async ({
   await capture('review-buyer-first');
   await app.getButton(t('review.acceptBuyerFirst')).click();
   await app.getButton(t('review.accept')).click();
-  await page.getByText(t('review.duplicateBuyerHint')).waitFor();
+  await page.getByText(t('review.duplicateBuyer')).waitFor();
   await capture('review-accept-buyer');
 });
 

@@ -5,7 +5,6 @@ import {hasErrorCode} from '../../api/errors';
 import {Amount} from '../../components/Amount';
 import {DetailRow} from '../../components/DetailRow';
 import {Dialog} from '../../components/Dialog';
-import {Notice} from '../../components/Notice';
 import {TextField} from '../../components/TextField';
 import {showToast} from '../../components/Toast';
 import {MAX_NAME_LENGTH} from '../../constants/limits';
@@ -78,7 +77,7 @@ export function AcceptNameDialog({
   return (
     <Dialog
       title={t(`review.acceptTitle.${operation.type}`)}
-      error={isDuplicate ? undefined : write.errorMessage}
+      error={isDuplicate ? t('review.duplicateBuyer') : write.errorMessage}
       isLocked={write.isPending}
       onClose={onClose}
       actions={[
@@ -91,14 +90,7 @@ export function AcceptNameDialog({
       <TextField
         label={t(`review.nameField.${operation.type}`)}
         {...name.inputProps}
-        error={
-          name.inputProps.error ??
-          (isDuplicate ? write.errorMessage : undefined)
-        }
       />
-      {isDuplicate && (
-        <Notice tone="brand" message={t('review.duplicateBuyerHint')} />
-      )}
       {amount !== null && (
         <DetailRow label={t('terms.amount')}>
           <Amount fen={amount} />

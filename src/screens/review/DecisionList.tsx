@@ -8,6 +8,7 @@ import {Card} from '../../components/Card';
 import {CardList} from '../../components/CardList';
 import {DetailRow} from '../../components/DetailRow';
 import {EmptyState} from '../../components/EmptyState';
+import {Text} from '../../components/Text';
 import {spacing} from '../../constants/spacing';
 import {useHistoryQuery} from '../../hooks/useHistoryQuery';
 import {useMember} from '../../hooks/useLedger';
@@ -35,7 +36,15 @@ export function DecisionList(): JSX.Element {
       message={t('review.noDecisionsMessage')}
     />
   ) : (
-    <CardList items={items} renderCard={item => <DecisionCard item={item} />} />
+    <CardList
+      items={items}
+      header={
+        <Text variant="caption" color="textMuted">
+          {t('review.decisionsHint')}
+        </Text>
+      }
+      renderCard={item => <DecisionCard item={item} />}
+    />
   );
 }
 

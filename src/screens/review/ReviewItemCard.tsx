@@ -67,6 +67,7 @@ export function ReviewItemCard({
               variant="dangerOutline"
               disabled={isDisabled}
               onPress={() => onDiscard(item)}
+              style={styles.action}
             />
             {operation && (
               <Button
@@ -76,7 +77,7 @@ export function ReviewItemCard({
                 variant={prerequisite ? 'secondary' : 'primary'}
                 disabled={isDisabled}
                 onPress={() => onAccept(prerequisite ?? item)}
-                style={isPhone && styles.fill}
+                style={[styles.action, isPhone && styles.fill]}
               />
             )}
           </View>
@@ -94,5 +95,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginTop: spacing.xs,
   },
+  action: {minWidth: 96},
   fill: {flex: 1},
 });

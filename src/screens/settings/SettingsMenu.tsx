@@ -46,7 +46,11 @@ export function SettingsMenu({
     {
       name: 'OwnerReview',
       icon: 'clipboard-alert-outline',
-      summary: t('settings.reviewSummary'),
+      summary: t(
+        reviewCount > 0
+          ? 'settings.reviewSummary'
+          : 'settings.emptyReviewSummary',
+      ),
       badgeCount: reviewCount,
     },
     {

@@ -21,7 +21,7 @@ export function SyncPane(): JSX.Element {
           <SyncStatusCard />
           {entries.length === 0 ? (
             <EmptyState
-              icon="tray"
+              icon="playlist-check"
               title={t('sync.emptyTitle')}
               message={t('sync.emptyMessage')}
             />

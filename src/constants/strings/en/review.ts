@@ -11,13 +11,15 @@ export const review = {
   emptyTitle: 'Nothing needs review',
   emptyMessage:
     "A record that can't be posted when it syncs waits here for the Owner, so that it is never lost.",
+  decisionsHint:
+    'Shown as first entered. Open an accepted record to see what was posted.',
   noDecisionsTitle: 'No decisions yet',
   noDecisionsMessage: 'What the Owner accepts or discards is listed here.',
   notUploaded_one: '1 refused record appears here after the next sync.',
   notUploaded_other:
     '{{count}} refused records appear here after the next sync.',
   clerkNotice:
-    'Waiting for the Owner to decide. Until then, these count in no balance.',
+    'Waiting for the Owner to decide. Until then, balances leave these out.',
   unreadable: "Details can't be read",
   unreadableHint: 'Ask who entered it, enter it again, then discard this one.',
   moreLines_one: '1 more line',
@@ -29,8 +31,8 @@ export const review = {
   acceptTruckloadFirst: 'Accept truckload first',
   prerequisite: '{{name}} is new and is also waiting for review.',
   accepted: 'Accepted',
-  duplicateBuyerHint:
-    'If this is the same buyer, discard this one, then choose the existing buyer when you accept their records.',
+  duplicateBuyer:
+    'That name is taken, so change it. Or, if this is the same buyer, discard this one and choose the existing buyer when you accept their records.',
   discard: 'Discard',
   discarded: 'Discarded',
   discardTitle: 'Discard this record?',

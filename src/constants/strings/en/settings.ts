@@ -3,6 +3,7 @@ export const settings = {
   memberCount_one: '1 member',
   memberCount_other: '{{count}} members',
   reviewSummary: 'Records not posted',
+  emptyReviewSummary: 'Nothing waiting',
   businessSummary: 'Name and trading day',
   switchSummary: 'Your businesses and invites',
   signedInAs: 'Signed in as',

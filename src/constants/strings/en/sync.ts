@@ -9,7 +9,7 @@ export const sync = {
     failed: 'Sync is paused',
   },
   stateMessage: {
-    synced: 'Your other devices show the same records and balances.',
+    synced: 'The server has every record saved on this device.',
     sending: 'You can keep selling meanwhile.',
     offline:
       'Keep selling. Records are saved on this device and sent once the network is back.',

@@ -11,6 +11,7 @@ export const review: ChineseStrings<typeof english> = {
   decidedTab: '已处理',
   emptyTitle: '没有要处理的单',
   emptyMessage: '同步时入不了账的单会留在这里等老板处理，不会丢。',
+  decisionsHint: '这里是当初开单的内容。点开已入账的单，能看到实际入账的金额。',
   noDecisionsTitle: '还没有处理记录',
   noDecisionsMessage: '老板入账或放弃的单会列在这里。',
   notUploaded_other: '还有 {{count}} 笔没能入账，下次同步后会出现在这里。',
@@ -25,8 +26,8 @@ export const review: ChineseStrings<typeof english> = {
   acceptTruckloadFirst: '先添加车次',
   prerequisite: '“{{name}}”是新加的，也在等老板处理。',
   accepted: '已入账',
-  duplicateBuyerHint:
-    '如果是同一位客户，请放弃这一笔，入账他的单时再选已有的客户。',
+  duplicateBuyer:
+    '已经有同名的客户，请换个名称。如果就是同一位客户，请放弃这一笔，入账他的单时再选已有的客户。',
   discard: '放弃',
   discarded: '已放弃',
   discardTitle: '放弃这一笔？',

@@ -5,6 +5,7 @@ export const settings: ChineseStrings<typeof english> = {
   printerSummary: '打印机、纸宽和小票文字',
   memberCount_other: '{{count}} 人',
   reviewSummary: '同步时没能入账的单',
+  emptyReviewSummary: '暂时没有',
   businessSummary: '名称和营业日',
   switchSummary: '我的档口和收到的邀请',
   signedInAs: '当前账号',

@@ -12,7 +12,7 @@ export const sync: ChineseStrings<typeof english> = {
     failed: '同步暂停了',
   },
   stateMessage: {
-    synced: '其他设备上看到的单和欠款都跟本机一样。',
+    synced: '本机开的单都已经传到服务器。',
     sending: '不耽误开单。',
     offline: '照常开单。单先存在本机，有网后自动上传。',
     failed: '单都存在本机，不会丢，稍后会自动重试。',
