@@ -35,15 +35,15 @@ export function PaymentColumns({
     SHEET_HEADER_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) -
     Math.max(insets.bottom + spacing.sm, spacing.xl);
   return (
-    <View style={[styles.column, {maxHeight}]}>
+    <View style={[styles.denseColumn, {maxHeight}]}>
       <ScrollView
         nestedScrollEnabled
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.column}>
+        contentContainerStyle={styles.denseColumn}>
         {summary}
       </ScrollView>
-      {entry}
+      <View style={styles.column}>{entry}</View>
     </View>
   );
 }
@@ -51,6 +51,7 @@ export function PaymentColumns({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.xl},
   column: {gap: spacing.sm},
+  denseColumn: {gap: spacing.xs},
   summaryColumn: {flex: 3},
   entryColumn: {flex: 2, justifyContent: 'flex-end'},
 });

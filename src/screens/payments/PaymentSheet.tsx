@@ -69,6 +69,8 @@ export function PaymentSheet({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isSideBySide = !isPhone && children !== undefined;
   const isCompact = !isSideBySide && (isPhone || isShort);
+  // A short tablet has room for an error only if it fits on one line.
+  const columnWidth = isShort ? 600 : 480;
 
   function handleConfirm(): void {
     if ([amount.validate(), note.validate()].every(Boolean)) {
@@ -87,13 +89,6 @@ export function PaymentSheet({
   const summary = (
     <>
       {!buyer && <Notice tone="warning" message={t('payments.unknownBuyer')} />}
-      {onBuyerChange && (
-        <Button
-          label={t(buyer ? 'payments.changeBuyer' : 'payments.chooseBuyer')}
-          icon="account-switch-outline"
-          onPress={() => setIsPickerOpen(true)}
-        />
-      )}
       {children}
       {isSideBySide && noteAndBalance}
     </>
@@ -110,7 +105,15 @@ export function PaymentSheet({
         {!isSideBySide && noteAndBalance}
       </AmountKeypad>
       {error !== undefined && <Notice tone="danger" message={error} />}
-      <View style={isCompact && styles.row}>
+      <View style={isCompact ? styles.row : styles.column}>
+        {onBuyerChange && (
+          <Button
+            label={t(buyer ? 'payments.changeBuyer' : 'payments.chooseBuyer')}
+            icon={isPhone ? undefined : 'account-switch-outline'}
+            style={styles.buyerButton}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )}
         {hasPrintToggle && <PrintToggle isIconOnly={isCompact} />}
         <Button
           variant="commit"
@@ -128,7 +131,7 @@ export function PaymentSheet({
     <>
       <Sheet
         title={buyer ? `${title} · ${buyer.name}` : title}
-        maxWidth={isSideBySide ? 880 : 480}
+        maxWidth={isSideBySide ? 880 : columnWidth}
         headerAccessory={
           <BalanceBefore {...balanceBefore} isStacked={!isSideBySide} />
         }
@@ -179,5 +182,6 @@ function NoteInput({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
   column: {gap: spacing.sm},
+  buyerButton: {paddingHorizontal: spacing.sm},
   fill: {flex: 1},
 });

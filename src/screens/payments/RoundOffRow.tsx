@@ -6,7 +6,7 @@ import {Text} from '../../components/Text';
 import {ToggleRow} from '../../components/ToggleRow';
 import {colors} from '../../constants/colors';
 import {MAX_WRITE_OFF} from '../../constants/limits';
-import {radii, spacing} from '../../constants/spacing';
+import {radii, sizes, spacing} from '../../constants/spacing';
 import {formatYuan} from '../../ledger/money';
 import type {RepaymentPreview} from '../../ledger/repaymentPreview';
 
@@ -60,7 +60,7 @@ export function RoundOffRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 52,
+    minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },

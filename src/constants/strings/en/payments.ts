@@ -35,7 +35,7 @@ export const payments = {
   },
   deposit: {
     title: 'Deposit',
-    balanceBefore: 'Deposit balance',
+    balanceBefore: 'Balance',
     balanceAfter: 'Balance afterwards',
     belowSpent: 'Enter at least the {{spent}} already spent',
     confirm: 'Confirm deposit',
