@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../constants/spacing';
 import {MAX_FONT_SCALE} from '../../constants/typography';
+import {useLayout} from '../../hooks/useLayout';
 
 /** The height of a sheet's header with a two-line title, at a font scale of 1. */
 const SHEET_HEADER_HEIGHT = 68;
@@ -19,7 +20,8 @@ export function PaymentColumns({
   summary,
   entry,
 }: PaymentColumnsProps): JSX.Element {
-  const {height, fontScale} = useWindowDimensions();
+  const {height, isShort} = useLayout();
+  const {fontScale} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   if (isSideBySide) {
     return (
@@ -29,18 +31,19 @@ export function PaymentColumns({
       </View>
     );
   }
+  const columnStyle = isShort ? styles.denseColumn : styles.column;
   const maxHeight =
     height -
     insets.top -
     SHEET_HEADER_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) -
     Math.max(insets.bottom + spacing.sm, spacing.xl);
   return (
-    <View style={[styles.denseColumn, {maxHeight}]}>
+    <View style={[columnStyle, {maxHeight}]}>
       <ScrollView
         nestedScrollEnabled
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.denseColumn}>
+        contentContainerStyle={columnStyle}>
         {summary}
       </ScrollView>
       <View style={styles.column}>{entry}</View>
