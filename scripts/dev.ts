@@ -6,17 +6,20 @@ import {
   SERVER_DIRECTORY,
 } from './serverEnvironment';
 
+// An iPhone or iPad cannot forward ports over USB, so it connects over the LAN.
+const host = process.argv.includes('--lan') ? '0.0.0.0' : '127.0.0.1';
+
 exitUnlessServerIsInstalled();
 const {result} = concurrently(
   [
     {
       name: 'server',
-      command: `${PYTHON_PATH} -u -m dev`,
+      command: `${PYTHON_PATH} -u -m dev --host ${host}`,
       cwd: SERVER_DIRECTORY,
     },
     {
       name: 'metro',
-      command: 'react-native start --host 127.0.0.1 --no-interactive',
+      command: `react-native start --host ${host} --no-interactive`,
     },
     {name: 'preview', command: 'vite dev/preview'},
   ],
