@@ -360,13 +360,6 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_records_business_id_provisional_no"),
-        "records",
-        ["business_id", "provisional_no"],
-        unique=False,
-        postgresql_where=sa.text("provisional_no IS NOT NULL"),
-    )
-    op.create_index(
         op.f("ix_records_business_id_sale_id"),
         "records",
         ["business_id", "sale_id"],
@@ -383,6 +376,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_records_by_provisional_no",
+        "records",
+        ["business_id", sa.literal_column("upper(provisional_no)")],
+        unique=False,
+    )
+    op.create_index(
         "ix_records_by_truckload",
         "records",
         ["business_id", "truckload_id", "created_at", "receipt_no"],
@@ -394,12 +393,40 @@ def upgrade() -> None:
         "records",
         ["business_id", "type", "created_at", "receipt_no"],
         unique=False,
+        postgresql_include=[
+            "method",
+            "is_opening",
+            "created_by",
+            "voided",
+            "amount",
+            "paid_now",
+            "deposit_used",
+            "write_off",
+            "excess_amount",
+            "credited_amount",
+            "outstanding",
+        ],
+    )
+    op.create_index(
+        "ix_records_credited_sales",
+        "records",
+        ["business_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("credited_amount > 0"),
     )
     op.create_index(
         "ix_records_open_sales",
         "records",
         ["business_id", "buyer_id", "created_at", "receipt_no"],
         unique=False,
+        postgresql_where=sa.text("outstanding > 0"),
+    )
+    op.create_index(
+        "ix_records_open_sales_by_time",
+        "records",
+        ["business_id", "created_at", "receipt_no"],
+        unique=False,
+        postgresql_include=["outstanding"],
         postgresql_where=sa.text("outstanding > 0"),
     )
     op.create_table(
@@ -477,25 +504,48 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_allocations_business_id_sale_id"), table_name="allocations")
     op.drop_table("allocations")
     op.drop_index(
+        "ix_records_open_sales_by_time",
+        table_name="records",
+        postgresql_include=["outstanding"],
+        postgresql_where=sa.text("outstanding > 0"),
+    )
+    op.drop_index(
         "ix_records_open_sales", table_name="records", postgresql_where=sa.text("outstanding > 0")
     )
-    op.drop_index("ix_records_by_type", table_name="records")
+    op.drop_index(
+        "ix_records_credited_sales",
+        table_name="records",
+        postgresql_where=sa.text("credited_amount > 0"),
+    )
+    op.drop_index(
+        "ix_records_by_type",
+        table_name="records",
+        postgresql_include=[
+            "method",
+            "is_opening",
+            "created_by",
+            "voided",
+            "amount",
+            "paid_now",
+            "deposit_used",
+            "write_off",
+            "excess_amount",
+            "credited_amount",
+            "outstanding",
+        ],
+    )
     op.drop_index(
         "ix_records_by_truckload",
         table_name="records",
         postgresql_where=sa.text("truckload_id IS NOT NULL"),
     )
+    op.drop_index("ix_records_by_provisional_no", table_name="records")
     op.drop_index("ix_records_by_buyer", table_name="records")
     op.drop_index(op.f("ix_records_business_id_version"), table_name="records")
     op.drop_index(
         op.f("ix_records_business_id_sale_id"),
         table_name="records",
         postgresql_where=sa.text("sale_id IS NOT NULL"),
-    )
-    op.drop_index(
-        op.f("ix_records_business_id_provisional_no"),
-        table_name="records",
-        postgresql_where=sa.text("provisional_no IS NOT NULL"),
     )
     op.drop_table("records")
     op.drop_index(op.f("ix_truckloads_business_id_version"), table_name="truckloads")

@@ -76,7 +76,27 @@ records = Table(
     ),
     CheckConstraint("excess_amount BETWEEN 0 AND amount", name="excess_amount"),
     Index(None, "business_id", "version"),
-    Index("ix_records_by_type", "business_id", "type", "created_at", "receipt_no"),
+    Index(
+        "ix_records_by_type",
+        "business_id",
+        "type",
+        "created_at",
+        "receipt_no",
+        # Every column that report totals read, so that they need only an index-only scan.
+        postgresql_include=[
+            "method",
+            "is_opening",
+            "created_by",
+            "voided",
+            "amount",
+            "paid_now",
+            "deposit_used",
+            "write_off",
+            "excess_amount",
+            "credited_amount",
+            "outstanding",
+        ],
+    ),
     Index("ix_records_by_buyer", "business_id", "buyer_id", "created_at", "receipt_no"),
     Index(
         "ix_records_open_sales",
@@ -87,6 +107,20 @@ records = Table(
         postgresql_where=text("outstanding > 0"),
     ),
     Index(
+        "ix_records_open_sales_by_time",
+        "business_id",
+        "created_at",
+        "receipt_no",
+        postgresql_include=["outstanding"],
+        postgresql_where=text("outstanding > 0"),
+    ),
+    Index(
+        "ix_records_credited_sales",
+        "business_id",
+        "created_at",
+        postgresql_where=text("credited_amount > 0"),
+    ),
+    Index(
         "ix_records_by_truckload",
         "business_id",
         "truckload_id",
@@ -95,9 +129,7 @@ records = Table(
         postgresql_where=text("truckload_id IS NOT NULL"),
     ),
     Index(None, "business_id", "sale_id", postgresql_where=text("sale_id IS NOT NULL")),
-    Index(
-        None, "business_id", "provisional_no", postgresql_where=text("provisional_no IS NOT NULL")
-    ),
+    Index("ix_records_by_provisional_no", "business_id", text("upper(provisional_no)")),
 )
 
 # Rows of a void repayment are kept, so that it still shows what it covered.
