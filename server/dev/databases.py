@@ -4,6 +4,7 @@ import os
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
+from typing import LiteralString
 
 import psycopg
 from alembic import command
@@ -43,20 +44,38 @@ def build_alembic_config(database_url: str) -> Config:
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
 
-def prepare_database(database_url: str) -> None:
-    """Create the database if it is missing, and migrate it to the latest revision."""
+def has_database(database_url: str) -> bool:
     name = _get_database_name(database_url)
     with _connect_to_server(database_url) as connection:
-        if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
-            statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
-            connection.execute(statement.format(sql.Identifier(name)))
+        cursor = connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name])
+        return cursor.rowcount > 0
+
+
+def prepare_database(database_url: str) -> None:
+    """Create the database if it is missing, and migrate it to the latest revision."""
+    if not has_database(database_url):
+        _execute_on_server("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'", database_url)
     command.upgrade(build_alembic_config(database_url), "head")
 
 
+def copy_database(source_url: str, target_url: str) -> None:
+    # The default strategy also writes every page to the write-ahead log.
+    _execute_on_server("CREATE DATABASE {} TEMPLATE {} STRATEGY FILE_COPY", target_url, source_url)
+
+
+def rename_database(source_url: str, target_url: str) -> None:
+    _execute_on_server("ALTER DATABASE {} RENAME TO {}", source_url, target_url)
+
+
 def drop_database(database_url: str) -> None:
-    name = sql.Identifier(_get_database_name(database_url))
-    with _connect_to_server(database_url) as connection:
-        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+    _execute_on_server("DROP DATABASE IF EXISTS {} WITH (FORCE)", database_url)
+
+
+def _execute_on_server(statement: LiteralString, *database_urls: str) -> None:
+    """Execute `statement` with each `{}` replaced by the database name of one URL."""
+    names = [sql.Identifier(_get_database_name(url)) for url in database_urls]
+    with _connect_to_server(database_urls[0]) as connection:
+        connection.execute(sql.SQL(statement).format(*names))
 
 
 def _get_database_name(database_url: str) -> str:
