@@ -12,12 +12,6 @@ const RECEIPT_TEXTS = {
   },
 };
 
-async function chooseMenuAction(app, label) {
-  await app.getButton(app.t('common.more')).click();
-  const menu = await app.waitForDialog(app.t('printing.changePrinter'));
-  await app.getButton(label, menu).click();
-}
-
 test('printer settings', async ({app, page, owner, language, capture}) => {
   const {t} = app;
   const printer = new PrinterPage(app);
@@ -78,12 +72,26 @@ test('printer faults', async ({app, page, openDemo, capture}) => {
   await capture('print-failure-dialog');
 });
 
+test('printer settings beside the settings list', async ({
+  app,
+  page,
+  openDemo,
+  isLandscape,
+  capture,
+}) => {
+  test.skip(!isLandscape, 'Only a landscape tablet has the split view');
+  await openDemo();
+  await app.openSection('settings');
+  await page.getByRole('button', {name: app.t('printing.title')}).click();
+  await capture('printer-settings-split-view');
+});
+
 test('choosing a printer', async ({app, page, owner, capture}) => {
   const {t} = app;
   const printer = new PrinterPage(app);
   await app.open(owner);
   await printer.openSettings();
-  await chooseMenuAction(app, t('printing.removePrinter'));
+  await printer.removePrinter();
   await capture('printer-settings-empty');
 
   for (const mode of ['Ready', 'Unreachable', 'Denied']) {
