@@ -1,8 +1,17 @@
-import {render, screen} from '@testing-library/react-native';
+import {configure, render, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+} from 'react-native-reanimated';
 import {App} from '../App';
 import {Account} from './server/Account';
 import {TestDevice} from './TestDevice';
+
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
+
+// The first render of a test file also loads React Native's lazy modules.
+configure({asyncUtilTimeout: 20_000});
 
 export const WINDOW_SIZES = {
   landscapeTablet: {width: 1280, height: 800},
@@ -18,7 +27,10 @@ interface RenderOptions {
   windowSize?: {width: number; height: number};
 }
 
-/** Mounts the real app on `device`, without waiting for its first screen. */
+/**
+ * Mounts the real app on `device`, without waiting for its first screen. Use fake timers for a whole
+ * file or not at all: `StatusBar` would pass a fake handle to `clearImmediate`, which hangs Node.
+ */
 export function mountApp(
   device: TestDevice,
   windowSize = WINDOW_SIZES.landscapeTablet,

@@ -1,7 +1,7 @@
 import {AxiosError} from 'axios';
 import {Buffer} from 'buffer';
 import {createApi} from '../../src/api/client';
-import {ApiError, ConnectionError} from '../../src/api/errors';
+import {ConnectionError} from '../../src/api/errors';
 import {buildBuyerOperation} from '../../test/factories';
 import {Account} from '../../test/server/Account';
 import {API_BASE_URL, FakeNetwork} from '../../test/server/FakeNetwork';
