@@ -45,7 +45,7 @@ async function uploadRejectedSale(owner, clerk, texts) {
   return uploadReviewItem(clerk, 'sale', fields, 'insufficient_deposit');
 }
 
-test('owner review', async ({app, page, owner, language, capture}) => {
+test('owner review', async ({app, owner, language, capture}) => {
   const {t} = app;
   const texts = TEXTS[language];
   const clerk = await owner.addMember('clerk', texts.clerk);

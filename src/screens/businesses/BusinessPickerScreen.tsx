@@ -29,7 +29,7 @@ export function BusinessPickerScreen({userId}: {userId: string}): JSX.Element {
             />
           )}
           <BusinessList userId={userId} />
-          <Card style={styles.account}>
+          <Card style={isLandscape && styles.bottomCard}>
             <AccountSection userId={userId} />
           </Card>
         </ScrollColumn>
@@ -40,5 +40,5 @@ export function BusinessPickerScreen({userId}: {userId: string}): JSX.Element {
 
 const styles = StyleSheet.create({
   screen: {flex: 1, flexDirection: 'row', backgroundColor: colors.brandDark},
-  account: {marginTop: 'auto'},
+  bottomCard: {marginTop: 'auto'},
 });

@@ -21,7 +21,7 @@ export const review = {
   clerkNotice:
     'Waiting for the Owner to decide. Until then, balances leave these out.',
   unreadable: "Details can't be read",
-  unreadableHint: 'Ask who entered it, enter it again, then discard this one.',
+  unreadableHint: 'Ask its author to enter it again, then discard this one.',
   moreLines_one: '1 more line',
   moreLines_other: '{{count}} more lines',
   openTruckload: 'Open truckload',
