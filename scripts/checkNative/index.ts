@@ -23,6 +23,7 @@ for (const platform of PLATFORMS) {
   runCheck(`the ${platform} release bundle`, () =>
     checkReleaseBundle(platform),
   );
-  runCheck(`the ${platform} debug bundle`, () => checkDebugBundle(platform));
 }
+// dev/ has no platform-specific files, so one platform covers it.
+runCheck('the debug bundle', () => checkDebugBundle('android'));
 console.log('The native checks passed.');
