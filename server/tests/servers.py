@@ -87,9 +87,8 @@ def run_module(arguments, variables):
 
 
 @contextmanager
-def start_server_process(arguments, variables):
-    """Run `python -m` with `arguments` and a free port, and yield an HTTP client for it."""
-    port = find_free_port()
+def run_server_process(arguments, variables, port):
+    """Run `python -m` with `arguments` and `port`, and yield the process once it listens."""
     command = [sys.executable, "-m", *arguments, "--port", str(port)]
 
     def is_listening():
@@ -102,13 +101,27 @@ def start_server_process(arguments, variables):
     ) as process:
         try:
             wait_until(is_listening)
-            base_url = f"http://127.0.0.1:{port}"
-            with httpx2.Client(
-                base_url=base_url, timeout=TIMEOUT_SECONDS, trust_env=False
-            ) as client:
-                yield client
+            yield process
         finally:
             process.terminate()
+
+
+def run_production_server(settings, port):
+    arguments = ["uvicorn", "stallbook.main:app"]
+    return run_server_process(arguments, build_production_variables(settings), port)
+
+
+def create_loopback_client(port):
+    base_url = f"http://127.0.0.1:{port}"
+    return httpx2.Client(base_url=base_url, timeout=TIMEOUT_SECONDS, trust_env=False)
+
+
+@contextmanager
+def start_server_process(arguments, variables):
+    """Run a server process on a free port, and yield an HTTP client for it."""
+    port = find_free_port()
+    with run_server_process(arguments, variables, port), create_loopback_client(port) as client:
+        yield client
 
 
 @contextmanager
