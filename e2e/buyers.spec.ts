@@ -158,3 +158,24 @@ test('the detail pane keeps its buyer when a sale reorders the list', async ({
   await expectRowOrder(app, ['Shop B', 'Shop A']);
   await expect(page.getByRole('heading', {name: 'Shop A'})).toBeVisible();
 });
+
+test('a list keeps its scroll position behind another screen', async ({
+  app,
+  page,
+  owner,
+}) => {
+  for (let rank = 1; rank <= 60; rank += 1) {
+    await owner.createBuyer(`Shop ${rank}`, {openingDebt: 10_000 - rank});
+  }
+  await app.open(owner);
+  await app.openSection('buyers');
+  await getBuyerRow(app, 'Shop 1').hover();
+  await page.mouse.wheel(0, 10_000);
+  await getBuyerRow(app, 'Shop 60').click();
+  await app.getButton('Statement').click();
+
+  await app.getButton('Back').click();
+
+  await expect(getBuyerRow(app, 'Shop 60')).toBeInViewport();
+  await expect(getBuyerRow(app, 'Shop 30')).toBeHidden();
+});

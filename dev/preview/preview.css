@@ -32,3 +32,12 @@ body,
 #root {
   display: flex;
 }
+
+/*
+ * A covered screen keeps its size, as it does on a device. With `display: none`, a FlashList
+ * would measure its rows at height 0 and then render all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -3,7 +3,6 @@ import {useEffect, useRef, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {ListFrame} from '../../components/ListFrame';
 import {useLedger} from '../../hooks/useLedger';
 import {useToday} from '../../hooks/useToday';
 import type {BuyerSortOrder} from '../../ledger/debtors';
@@ -40,36 +39,34 @@ export function BuyerList({
   }, [order, query]);
 
   return (
-    <ListFrame>
-      <FlashList
-        ref={listRef}
-        data={buyers}
-        keyExtractor={buyer => buyer.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{disabled: true}}
-        renderItem={({item}) => (
-          <BuyerRow
-            buyer={item}
-            today={today}
-            dayStartHour={dayStartHour}
-            showsLastSale={order === 'recent'}
-            isSelected={item.id === selectedId}
-            onPress={onBuyerPress}
-          />
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            icon="account-search-outline"
-            title={t('common.noMatches')}
-            actions={[
-              {
-                ...addAction,
-                label: t('buyers.list.addNamed', {name: query.trim()}),
-              },
-            ]}
-          />
-        }
-      />
-    </ListFrame>
+    <FlashList
+      ref={listRef}
+      data={buyers}
+      keyExtractor={buyer => buyer.id}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{disabled: true}}
+      renderItem={({item}) => (
+        <BuyerRow
+          buyer={item}
+          today={today}
+          dayStartHour={dayStartHour}
+          showsLastSale={order === 'recent'}
+          isSelected={item.id === selectedId}
+          onPress={onBuyerPress}
+        />
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          icon="account-search-outline"
+          title={t('common.noMatches')}
+          actions={[
+            {
+              ...addAction,
+              label: t('buyers.list.addNamed', {name: query.trim()}),
+            },
+          ]}
+        />
+      }
+    />
   );
 }
