@@ -2,6 +2,7 @@ import type {JSX} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Amount} from '../../components/Amount';
 import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
 import {colors, type ColorName} from '../../constants/colors';
 import {radii, spacing} from '../../constants/spacing';
 import type {TextVariant} from '../../constants/typography';
@@ -19,6 +20,7 @@ interface DocumentRowProps {
   kind?: 'header' | 'item' | 'subtotal';
   /** Puts the cells below one another, for a narrow paper. */
   isStacked?: boolean;
+  onPress?(): void;
 }
 
 const TEXT_PROPS = {
@@ -34,12 +36,12 @@ export function DocumentRow({
   cells,
   kind = 'item',
   isStacked = false,
+  onPress,
 }: DocumentRowProps): JSX.Element {
-  return (
-    <View
-      role="group"
-      aria-label={title}
-      style={[styles.row, kind === 'header' && styles.header]}>
+  const style = [styles.row, kind === 'header' && styles.header];
+  const content = (
+    <>
+      {' '}
       <View style={styles.fill}>
         <Text {...TEXT_PROPS[kind]}>{title}</Text>
         {captions.map(caption => (
@@ -60,6 +62,15 @@ export function DocumentRow({
           </Text>
         ))}
       </View>
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View role="group" aria-label={title} style={style}>
+      {content}
     </View>
   );
 }

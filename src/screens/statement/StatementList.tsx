@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import type {JSX} from 'react';
 import type {Statement} from '../../api/generated';
-import {Touchable} from '../../components/Touchable';
 import {useLayout} from '../../hooks/useLayout';
 import type {SectionNavigation} from '../../navigation/types';
 import {usePaperPadding} from '../documents/usePaperPadding';
@@ -28,12 +27,13 @@ export function StatementList({
       }
       ListFooterComponent={<StatementClosing statement={statement} />}
       renderItem={({item}) => (
-        <Touchable
+        <MovementRow
+          movement={item}
+          isNarrow={isPhone}
           onPress={() =>
             navigation.push('RecordDetail', {recordId: item.record.id})
-          }>
-          <MovementRow movement={item} isNarrow={isPhone} />
-        </Touchable>
+          }
+        />
       )}
     />
   );

@@ -69,11 +69,13 @@ export function StatementOpening({
 interface MovementRowProps {
   movement: StatementMovement;
   isNarrow: boolean;
+  onPress?(): void;
 }
 
 export function MovementRow({
   movement,
   isNarrow,
+  onPress,
 }: MovementRowProps): JSX.Element {
   const {t} = useTranslation();
   const {record, debtChange, runningDebt} = movement;
@@ -93,6 +95,7 @@ export function MovementRow({
         {text: formatMoney(runningDebt), variant: 'bodyBold'},
       ]}
       isStacked={isNarrow}
+      onPress={onPress}
     />
   );
 }

@@ -104,7 +104,7 @@ export const truckloads = {
     proceeds: 'Proceeds',
     quantityAtPrice: '{{quantity}}, avg {{price}}',
     lumpSales: 'Lump sales ({{saleCount}})',
-    priceAdjustments: 'Adjustments to sale totals',
+    priceAdjustments: 'Sale adjustments',
     salesTotal: 'Total sales ({{saleCount}})',
     linesTotal: 'Subtotal',
     signature: 'Supplier signature:',
