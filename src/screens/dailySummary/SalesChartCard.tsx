@@ -21,7 +21,7 @@ const SERIES_KEY = 'salesTotal';
 const CHART_THEME: CartesianChartTheme = {
   background: colors.surface,
   plotBackground: colors.surface,
-  grid: colors.divider,
+  grid: colors.brandBorder,
   axis: colors.divider,
   text: colors.text,
   mutedText: colors.textMuted,
@@ -71,8 +71,7 @@ export function SalesChartCard({days}: {days: DailySales[]}): JSX.Element {
             height={CHART_HEIGHT}
             theme={CHART_THEME}
             yTickCount={4}
-            showHorizontalGridLines
-            formatXLabel={date => formatMonthDay(String(date), language)}
+            formatXLabel={date => String(date).slice('YYYY-'.length)}
             formatYLabel={fen => formatAxisAmount(fen, language)}
             selectedBar={{dataIndex: selectedIndex, seriesKey: SERIES_KEY}}
             selectionAnimation={false}

@@ -13,7 +13,7 @@ import {SalesChartCard} from './SalesChartCard';
 import {describeDebtAge, listFigures} from './summaryRows';
 
 const FIGURE_FIT_LENGTH = 11;
-const PORTRAIT_FIGURE_FIT_LENGTH = 9;
+const PORTRAIT_FIGURE_FIT_LENGTH = 10;
 const DEBT_AGE_COLORS = ['brand', 'accent', 'warning', 'danger'] as const;
 
 interface SummaryCardsProps {

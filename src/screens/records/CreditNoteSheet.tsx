@@ -69,7 +69,9 @@ export function CreditNoteSheet({
           <Card title={t('records.creditNote.split')} isPadded>
             <AmountList rows={splitRows} />
           </Card>
-          <Notice tone="brand" message={t('records.creditNote.hint')} />
+          {!isShort && (
+            <Notice tone="brand" message={t('records.creditNote.hint')} />
+          )}
           <View style={styles.footer}>
             <BalanceAfter
               label={t('records.creditNote.outstandingAfter')}

@@ -1,6 +1,6 @@
 import {useState, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type ViewStyle} from 'react-native';
+import {ScrollView, StyleSheet, View, type ViewStyle} from 'react-native';
 import type {ReportTotals} from '../../api/generated';
 import {Amount} from '../../components/Amount';
 import {Button} from '../../components/Button';
@@ -64,7 +64,12 @@ export function TotalsPanel({tab, totals}: TotalsPanelProps): JSX.Element {
         <StatCard {...result} style={headlineStyle} />
       </View>
       <View style={[styles.breakdownCard, isLandscape && styles.fill]}>
-        <View style={styles.cells}>{breakdownCells}</View>
+        <ScrollView
+          horizontal
+          persistentScrollbar
+          contentContainerStyle={styles.breakdownRow}>
+          {breakdownCells}
+        </ScrollView>
       </View>
     </View>
   );
@@ -113,14 +118,19 @@ const styles = StyleSheet.create({
   },
   row: {flexDirection: 'row', gap: spacing.sm},
   fill: {flex: 1},
-  headlineCard: {minWidth: 140},
+  headlineCard: {minWidth: 112},
   breakdownCard: {
-    justifyContent: 'center',
-    paddingLeft: spacing.lg,
+    overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
+  },
+  breakdownRow: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingVertical: 6,
   },
   cells: {
     flexDirection: 'row',
