@@ -11,7 +11,7 @@ export interface CheckoutLayout extends Layout {
   buyerColumnCount: 1 | 2;
   paymentPaneWidth: number;
   /** Product tiles in a grid and lines in a table; otherwise a row of tiles and stacked lines. */
-  isSpacious: boolean;
+  hasTableLayout: boolean;
   keyHeight: number;
 }
 
@@ -34,7 +34,7 @@ export function useCheckoutLayout(): CheckoutLayout {
     buyerPaneWidth,
     buyerColumnCount: isPhone || isWide ? 2 : 1,
     paymentPaneWidth,
-    isSpacious: !isPhone && !isShort && linesWidth >= MIN_TABLE_WIDTH,
+    hasTableLayout: !isPhone && !isShort && linesWidth >= MIN_TABLE_WIDTH,
     keyHeight: calculateKeyHeight(layout, height - insets.top - insets.bottom),
   };
 }

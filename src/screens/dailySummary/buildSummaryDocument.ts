@@ -6,7 +6,7 @@ import {
   buildHeader,
   buildTotalRow,
   DIVIDER,
-  includeIf,
+  includeBlocksIf,
   type ReceiptBusiness,
 } from '../../services/printing/receiptBlocks';
 import type {
@@ -65,7 +65,7 @@ function buildRows(rows: AmountRow[]): RowBlock[] {
 }
 
 function buildSection(title: string, rows: RowBlock[]): ReceiptBlock[] {
-  return includeIf(
+  return includeBlocksIf(
     rows.length > 0,
     DIVIDER,
     {type: 'text', text: title, emphasis: 'bold'},

@@ -10,7 +10,7 @@ import {usePrintJobs, usePrintService} from '../../hooks/usePrinting';
 import {isJobActive, isJobFailed} from '../../store/printStore';
 import type {DisplayRecord} from '../../types/ledger';
 import {PrintJobList} from './PrintJobList';
-import {useRemedyAction} from './useRemedyAction';
+import {useSettingsLinkAction} from './useSettingsLinkAction';
 
 interface BatchPrintDialogProps {
   /** At most `MAX_BATCH_PRINT_COUNT`, in print order. Read once, when the dialog opens. */
@@ -47,7 +47,7 @@ function BatchProgressDialog({
   const {queue} = usePrintService();
   const jobs = usePrintJobs(job => job.batchId === batchId);
   const error = jobs.find(isJobFailed)?.error;
-  const remedyAction = useRemedyAction(error, onClose);
+  const settingsLinkAction = useSettingsLinkAction(error, onClose);
   const jobCount = jobs.length;
   const doneCount = jobs.filter(job => job.state === 'done').length;
   const progress = t('printing.batch.progress', {doneCount, jobCount});
@@ -80,7 +80,9 @@ function BatchProgressDialog({
       {error && (
         <Notice tone="danger" message={t(`printing.causes.${error}`)} />
       )}
-      {remedyAction && <Button icon="cog-outline" {...remedyAction} />}
+      {settingsLinkAction && (
+        <Button icon="cog-outline" {...settingsLinkAction} />
+      )}
     </Dialog>
   );
 }

@@ -14,7 +14,7 @@ import {colors} from '../../constants/colors';
 import {sizes, spacing} from '../../constants/spacing';
 import type {PrinterTarget} from '../../types/printing';
 import {getTargetKey, usePrinterScan} from './usePrinterScan';
-import {useSystemSettingsAction} from './useRemedyAction';
+import {useSystemSettingsAction} from './useSettingsLinkAction';
 
 interface BluetoothPrinterSheetProps {
   onChoose(target: PrinterTarget): void;

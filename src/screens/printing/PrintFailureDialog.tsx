@@ -6,7 +6,7 @@ import {Notice} from '../../components/Notice';
 import {usePrintService} from '../../hooks/usePrinting';
 import type {PrintJob} from '../../types/printing';
 import {PrintJobList} from './PrintJobList';
-import {useRemedyAction} from './useRemedyAction';
+import {useSettingsLinkAction} from './useSettingsLinkAction';
 
 interface PrintFailureDialogProps {
   failedJobs: readonly PrintJob[];
@@ -20,7 +20,7 @@ export function PrintFailureDialog({
   const {t} = useTranslation();
   const {queue} = usePrintService();
   const error = failedJobs.at(-1)?.error;
-  const remedyAction = useRemedyAction(error, onClose);
+  const settingsLinkAction = useSettingsLinkAction(error, onClose);
   const hasRecord = failedJobs.some(job => job.content.type === 'record');
   return (
     <Dialog
@@ -40,7 +40,9 @@ export function PrintFailureDialog({
       {error && (
         <Notice tone="danger" message={t(`printing.causes.${error}`)} />
       )}
-      {remedyAction && <Button icon="cog-outline" {...remedyAction} />}
+      {settingsLinkAction && (
+        <Button icon="cog-outline" {...settingsLinkAction} />
+      )}
     </Dialog>
   );
 }

@@ -18,7 +18,7 @@ import {BluetoothPrinterSheet} from './BluetoothPrinterSheet';
 import {DocumentPrintButton} from './DocumentPrintButton';
 import {NetworkPrinterSheet} from './NetworkPrinterSheet';
 import {STATUS_APPEARANCES} from './statusAppearances';
-import {useSystemSettingsAction} from './useRemedyAction';
+import {useSystemSettingsAction} from './useSettingsLinkAction';
 import {useUpdatePrintSettings} from './useUpdatePrintSettings';
 
 export function PrinterCard(): JSX.Element {

@@ -8,7 +8,7 @@ import {Text} from '../../components/Text';
 import {colors} from '../../constants/colors';
 import {radii, spacing} from '../../constants/spacing';
 import {useLatestRecordJob, usePrintService} from '../../hooks/usePrinting';
-import {useRemedyAction} from './useRemedyAction';
+import {useSettingsLinkAction} from './useSettingsLinkAction';
 
 /** The state of the record's latest print job on this device; nothing if it has none. */
 export function RecordPrintNotice({
@@ -19,7 +19,7 @@ export function RecordPrintNotice({
   const {t} = useTranslation();
   const {queue} = usePrintService();
   const job = useLatestRecordJob(recordId);
-  const remedyAction = useRemedyAction(job?.error);
+  const settingsLinkAction = useSettingsLinkAction(job?.error);
   if (!job) {
     return null;
   }
@@ -48,7 +48,9 @@ export function RecordPrintNotice({
         </View>
       </View>
       <View style={styles.actions}>
-        {remedyAction && <Button {...remedyAction} style={styles.remedy} />}
+        {settingsLinkAction && (
+          <Button {...settingsLinkAction} style={styles.remedy} />
+        )}
         <Button
           label={t('common.retry')}
           variant="primary"

@@ -14,7 +14,7 @@ import {
   buildFooter,
   buildHeader,
   DIVIDER,
-  includeIf,
+  includeBlocksIf,
   type ReceiptBusiness,
 } from './receiptBlocks';
 import {buildSaleBlocks} from './saleBlocks';
@@ -49,7 +49,7 @@ export function buildRecordReceipt(
     DIVIDER,
     ...buildBody(record, t),
     ...buildRemarks(record, t),
-    ...includeIf(
+    ...includeBlocksIf(
       needsSignature(record),
       BLANK_LINE,
       {type: 'text', text: t('receipts.signature')},
@@ -75,13 +75,13 @@ function buildMarks(
 ): ReceiptBlock[] {
   const mark = {type: 'text', align: 'center', emphasis: 'bold'} as const;
   return [
-    ...includeIf(record.voided, {
+    ...includeBlocksIf(record.voided, {
       ...mark,
       text: t('receipts.marks.void'),
       emphasis: 'large',
     }),
-    ...includeIf(isReprint, {...mark, text: t('receipts.marks.reprint')}),
-    ...includeIf(record.receiptNo === null, {
+    ...includeBlocksIf(isReprint, {...mark, text: t('receipts.marks.reprint')}),
+    ...includeBlocksIf(record.receiptNo === null, {
       ...mark,
       text: t('receipts.marks.provisional'),
     }),
@@ -114,7 +114,7 @@ function buildRemarks(record: DisplayRecord, t: TFunction): ReceiptBlock[] {
   if (record.receiptNo === null) {
     remarks.push(t('receipts.provisionalNotice'));
   }
-  return includeIf(
+  return includeBlocksIf(
     remarks.length > 0,
     DIVIDER,
     ...remarks.map((text): ReceiptBlock => ({type: 'text', text})),

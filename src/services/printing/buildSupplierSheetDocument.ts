@@ -17,7 +17,7 @@ import {
   buildAmountRow,
   buildTotalRow,
   DIVIDER,
-  includeIf,
+  includeBlocksIf,
 } from './receiptBlocks';
 
 export function buildSupplierSheetDocument(
@@ -35,7 +35,7 @@ export function buildSupplierSheetDocument(
     ),
     ...sheet.products.flatMap(sales => buildProductBlocks(sales, t)),
     ...buildAmountRows(listOtherProceeds(sheet, t)),
-    ...includeIf(saleCount > 0, DIVIDER),
+    ...includeBlocksIf(saleCount > 0, DIVIDER),
     {
       ...buildAmountRow(
         t('truckloads.sheet.salesTotal', {saleCount}),

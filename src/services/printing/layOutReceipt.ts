@@ -61,13 +61,13 @@ function layOutRow(block: RowBlock, columnCount: number): ReceiptLine[] {
   const lastLabelLine = labelLines.at(-1) ?? '';
   const value = valueLines.join(' ');
 
-  function justify(left: string, right: string): string {
+  function justifyLine(left: string, right: string): string {
     return left + ' '.repeat(columnCount - countColumns(left + right)) + right;
   }
 
   const lines =
     countColumns(lastLabelLine + value) < columnCount
-      ? [...labelLines.slice(0, -1), justify(lastLabelLine, value)]
-      : [...labelLines, ...valueLines.map(line => justify('', line))];
+      ? [...labelLines.slice(0, -1), justifyLine(lastLabelLine, value)]
+      : [...labelLines, ...valueLines.map(line => justifyLine('', line))];
   return lines.map(text => ({text, align: 'left', emphasis}));
 }

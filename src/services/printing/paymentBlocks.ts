@@ -13,7 +13,7 @@ import {
   buildOptionalRow,
   buildTotalRow,
   DIVIDER,
-  includeIf,
+  includeBlocksIf,
 } from './receiptBlocks';
 
 export function buildRepaymentBlocks(
@@ -28,11 +28,11 @@ export function buildRepaymentBlocks(
     ...buildOptionalRow(t('terms.writeOff'), repayment.writeOff),
     ...buildOptionalRow(t('receipts.excessToDeposit'), excessAmount),
     buildRemainingDebtRow(repayment.debtAfter, t),
-    ...includeIf(
+    ...includeBlocksIf(
       excessAmount > 0 || repayment.method === 'deposit',
       buildAmountRow(t('receipts.depositBalance'), repayment.depositAfter),
     ),
-    ...includeIf(
+    ...includeBlocksIf(
       allocations.length > 0,
       DIVIDER,
       {type: 'text', text: t('receipts.coveredSales'), emphasis: 'bold'},
@@ -56,7 +56,7 @@ function buildAllocationBlocks(
       `${formatDate(allocation.saleCreatedAt)} ${saleNo}`,
       allocation.amount,
     ),
-    ...includeIf(allocation.writeOff > 0, {
+    ...includeBlocksIf(allocation.writeOff > 0, {
       ...buildAmountRow(t('terms.writeOff'), allocation.writeOff),
       isIndented: true,
     }),
@@ -119,12 +119,12 @@ export function buildCreditNoteBlocks(
     buildTotalRow(t('receipts.credited'), amount),
     ...buildOptionalRow(t('receipts.debtReduction'), amount - excessAmount),
     ...buildOptionalRow(excessLabel, excessAmount),
-    ...includeIf(
+    ...includeBlocksIf(
       creditNote.debtBefore > 0,
       buildAmountRow(t('receipts.previousDebt'), creditNote.debtBefore),
       buildRemainingDebtRow(creditNote.debtAfter, t),
     ),
-    ...includeIf(
+    ...includeBlocksIf(
       isToDeposit && excessAmount > 0,
       buildAmountRow(t('receipts.depositBalance'), creditNote.depositAfter),
     ),

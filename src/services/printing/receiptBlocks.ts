@@ -17,7 +17,7 @@ export function buildHeader(
 ): ReceiptBlock[] {
   return [
     {type: 'text', text: business.name, align: 'center', emphasis: 'large'},
-    ...includeIf(
+    ...includeBlocksIf(
       business.receiptHeader !== '',
       {
         type: 'text',
@@ -31,7 +31,7 @@ export function buildHeader(
 }
 
 export function buildFooter(business: ReceiptBusiness): ReceiptBlock[] {
-  return includeIf(business.receiptFooter !== '', BLANK_LINE, {
+  return includeBlocksIf(business.receiptFooter !== '', BLANK_LINE, {
     type: 'text',
     text: business.receiptFooter,
     align: 'center',
@@ -49,10 +49,10 @@ export function buildTotalRow(label: string, fen: number): RowBlock {
 
 /** Returns no row for an amount of zero. */
 export function buildOptionalRow(label: string, fen: number): ReceiptBlock[] {
-  return includeIf(fen !== 0, buildAmountRow(label, fen));
+  return includeBlocksIf(fen !== 0, buildAmountRow(label, fen));
 }
 
-export function includeIf(
+export function includeBlocksIf(
   condition: boolean,
   ...blocks: ReceiptBlock[]
 ): ReceiptBlock[] {

@@ -14,7 +14,7 @@ import {
   buildOptionalRow,
   buildTotalRow,
   DIVIDER,
-  includeIf,
+  includeBlocksIf,
 } from './receiptBlocks';
 
 export function buildSaleBlocks(
@@ -27,7 +27,7 @@ export function buildSaleBlocks(
   const method = t(`terms.method.${sale.paymentMethod ?? 'cash'}`);
   return [
     ...sale.lines.flatMap(line => buildLineBlocks(line, t)),
-    ...includeIf(
+    ...includeBlocksIf(
       sale.lines.length === 0,
       buildAmountRow(t('terms.lumpTotal'), sale.total),
     ),
@@ -35,7 +35,7 @@ export function buildSaleBlocks(
     DIVIDER,
     buildTotalRow(t('terms.total'), sale.total),
     ...buildOptionalRow(t('receipts.paidNow', {method}), sale.paidNow),
-    ...includeIf(sale.buyerId !== null, ...buildBalanceBlocks(sale, t)),
+    ...includeBlocksIf(sale.buyerId !== null, ...buildBalanceBlocks(sale, t)),
   ];
 }
 
@@ -47,11 +47,11 @@ function buildBalanceBlocks(sale: DisplaySale, t: TFunction): ReceiptBlock[] {
     ...buildOptionalRow(t('receipts.saleDebt'), creditAmount),
     buildAmountRow(t('receipts.previousDebt'), sale.debtBefore),
     buildTotalRow(t('receipts.totalDebt'), sale.debtAfter),
-    ...includeIf(
+    ...includeBlocksIf(
       sale.depositUsed > 0 || sale.depositAfter > 0,
       buildAmountRow(t('receipts.depositBalance'), sale.depositAfter),
     ),
-    ...includeIf(
+    ...includeBlocksIf(
       !sale.voided && sale.outstanding !== creditAmount,
       DIVIDER,
       buildAmountRow(t('receipts.currentOutstanding'), sale.outstanding),

@@ -25,7 +25,7 @@ export const dailySummary: ChineseStrings<typeof english> = {
   cash: {
     title: '现金对账',
     collected: '收到现金',
-    paidOut: '退出现金',
+    paidOut: '现金退款',
     expected: '应有现金',
     counted: '实点现金',
     notCounted: '还没点',

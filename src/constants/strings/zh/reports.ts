@@ -34,7 +34,7 @@ export const reports: ChineseStrings<typeof english> = {
     sales_other: '销售额 · {{count}} 笔',
     repayments_other: '还款 · {{count}} 笔',
     paid: '已收',
-    debtCleared: '销掉欠款',
+    debtCleared: '冲减欠款',
     depositUsed: '预存抵扣',
     repaid: '事后还款',
     credited: '退货/减免',

@@ -43,7 +43,7 @@ export const review: ChineseStrings<typeof english> = {
     decidedAt: '处理时间',
     paidNow: '实收（{{method}}）',
     depositUsed: '用预存款',
-    method: '收款方式',
+    method: '付款方式',
     phone: '电话',
     supplier: '货主',
     arrivedOn: '到货日期',

@@ -25,14 +25,14 @@ import {ChangeBuyerButton} from './ChangeBuyerButton';
 export function BuyerStrip({accessory}: {accessory: ReactNode}): JSX.Element {
   const {t} = useTranslation();
   const navigation = useNavigation<SectionNavigation>();
-  const {isPhone, isShort, isLandscape, isSpacious} = useCheckoutLayout();
+  const {isPhone, isShort, isLandscape, hasTableLayout} = useCheckoutLayout();
   const correction = useCorrection();
   const buyerId = useSaleForm(({draft}) => draft.buyerId);
   const buyer = useDraftBuyer();
   const name = useBuyerName(buyerId);
   // The phone's checkout has the name in its top bar.
   const hasName = !isPhone || correction !== undefined;
-  const isSingleRow = isLandscape && isSpacious;
+  const isSingleRow = isLandscape && hasTableLayout;
   const hasLargeBadges = isSingleRow || (!hasName && !buyer?.depositBalance);
   return (
     <Strip style={(isPhone || isShort) && styles.compactStrip}>

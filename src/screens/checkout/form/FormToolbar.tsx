@@ -23,11 +23,11 @@ import {ToolButton} from './ToolButton';
 /** The tablet's row of actions below the lines. A phone places its buttons one by one. */
 export function FormToolbar(): JSX.Element {
   const {t} = useTranslation();
-  const {isSpacious} = useCheckoutLayout();
+  const {hasTableLayout} = useCheckoutLayout();
   const isCheckout = useCorrection() === undefined;
   const {requestClear, confirmationDialog} = useClearDraft();
   return (
-    <View style={[styles.toolbar, isSpacious && styles.spaciousToolbar]}>
+    <View style={[styles.toolbar, hasTableLayout && styles.tableToolbar]}>
       <NoteButton />
       {isCheckout && (
         <Button
@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.divider,
   },
-  spaciousToolbar: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+  tableToolbar: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
   noteButton: {
     flex: 1,
     minHeight: sizes.touchTarget,

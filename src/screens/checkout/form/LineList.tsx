@@ -12,7 +12,7 @@ import {LineRow, LineTableHeader} from './LineRow';
 /** The draft's lines, scrolled so that the focused one is in view. */
 export function LineList(): JSX.Element {
   const {t} = useTranslation();
-  const {isSpacious, isPhone} = useCheckoutLayout();
+  const {hasTableLayout, isPhone} = useCheckoutLayout();
   const lineIds = useSaleForm(
     useShallow(({draft}) => draft.lines.map(line => line.id)),
   );
@@ -44,7 +44,7 @@ export function LineList(): JSX.Element {
 
   return (
     <>
-      {isSpacious && <LineTableHeader />}
+      {hasTableLayout && <LineTableHeader />}
       <ScrollView
         ref={scrollRef}
         scrollEventThrottle={16}
@@ -64,7 +64,7 @@ export function LineList(): JSX.Element {
               key={lineId}
               ref={lineId === focus.lineId ? focusedRowRef : undefined}
               lineId={lineId}
-              isTable={isSpacious}
+              isTable={hasTableLayout}
             />
           ))}
         </View>

@@ -24,7 +24,7 @@ export function ProductTiles(): JSX.Element {
 
 function BuyerProductTiles(): JSX.Element {
   const {t} = useTranslation();
-  const {isSpacious} = useCheckoutLayout();
+  const {hasTableLayout} = useCheckoutLayout();
   const store = useFormStore();
   const buyerPrices = useDraftBuyer()?.lastPrices ?? [];
   const businessPrices = useLedger(view => view.productPrices);
@@ -33,7 +33,7 @@ function BuyerProductTiles(): JSX.Element {
   const [initialPrices] = useState(prices);
   const tilePrices = combinePrices(initialPrices, prices).slice(
     0,
-    isSpacious ? GRID_TILE_COUNT : ROW_TILE_COUNT,
+    hasTableLayout ? GRID_TILE_COUNT : ROW_TILE_COUNT,
   );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasTiles = tilePrices.length > 0;
@@ -49,7 +49,7 @@ function BuyerProductTiles(): JSX.Element {
       icon="plus"
       variant="dashed"
       onPress={() => setIsSheetOpen(true)}
-      style={[styles.otherButton, isSpacious && styles.gridTile]}
+      style={[styles.otherButton, hasTableLayout && styles.gridTile]}
     />
   );
   const grid = (
@@ -80,7 +80,7 @@ function BuyerProductTiles(): JSX.Element {
       style={[
         styles.rowArea,
         hasTiles && styles.row,
-        isSpacious && styles.spaciousRowArea,
+        hasTableLayout && styles.tableRowArea,
       ]}>
       {hasTiles && (
         <ScrollView
@@ -101,7 +101,7 @@ function BuyerProductTiles(): JSX.Element {
   );
   return (
     <>
-      {isSpacious && hasTiles ? grid : row}
+      {hasTableLayout && hasTiles ? grid : row}
       {isSheetOpen && (
         <ProductSheet
           prices={prices}
@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  spaciousRowArea: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+  tableRowArea: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
   row: {flexDirection: 'row', gap: 6},
   otherButton: {gap: 2, paddingLeft: 6, paddingRight: 10},
 });

@@ -25,8 +25,8 @@ export function ToolButton({
   count = 0,
   onPress,
 }: ToolButtonProps): JSX.Element {
-  const {isSpacious} = useCheckoutLayout();
-  if (isSpacious) {
+  const {hasTableLayout} = useCheckoutLayout();
+  if (hasTableLayout) {
     return (
       <Button
         label={label}

@@ -41,7 +41,7 @@ function useTruckloadChoices(): TruckloadChoices {
 /** One-tap choices. Tapping the selected truckload again unlinks it. */
 export function TruckloadChips(): JSX.Element | null {
   const {t} = useTranslation();
-  const {isSpacious} = useCheckoutLayout();
+  const {hasTableLayout} = useCheckoutLayout();
   const store = useFormStore();
   const {truckloads, selectedTruckload} = useTruckloadChoices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -53,8 +53,8 @@ export function TruckloadChips(): JSX.Element | null {
     chips.splice(-1, 1, selectedTruckload);
   }
   return (
-    <Strip style={[styles.strip, !isSpacious && styles.compactStrip]}>
-      {isSpacious && <Icon name="truck-outline" />}
+    <Strip style={[styles.strip, !hasTableLayout && styles.compactStrip]}>
+      {hasTableLayout && <Icon name="truck-outline" />}
       <View
         role="radiogroup"
         aria-label={t('terms.truckload')}
@@ -90,7 +90,7 @@ export function TruckloadChips(): JSX.Element | null {
       </View>
       <Button
         label={t('checkout.truckloads.choose')}
-        icon={isSpacious ? 'chevron-down' : 'truck-outline'}
+        icon={hasTableLayout ? 'chevron-down' : 'truck-outline'}
         isIconOnly
         variant="plain"
         onPress={() => setIsPickerOpen(true)}

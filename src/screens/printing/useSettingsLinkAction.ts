@@ -25,7 +25,7 @@ export function useSystemSettingsAction(cause: Cause): ButtonProps | undefined {
 }
 
 /** Returns the link to the settings in which the user can remove `cause`, if there are any. */
-export function useRemedyAction(
+export function useSettingsLinkAction(
   cause: Cause,
   onBeforeNavigate?: () => void,
 ): ButtonProps | undefined {
