@@ -23,6 +23,19 @@ async function findAccessibilityFaults(page) {
   );
 }
 
+/** react-native-web has no font scale. As on a device, icons and text with `allowFontScaling={false}` keep their size. */
+async function emulateFontScale(page, fontScale) {
+  await page.addInitScript(
+    css => {
+      const styleSheet = new CSSStyleSheet();
+      styleSheet.replaceSync(css);
+      document.adoptedStyleSheets.push(styleSheet);
+    },
+    `body {text-size-adjust: ${fontScale * 100}%}
+    [style*="MaterialDesignIcons"], [data-testid="unscaled-text"] {text-size-adjust: 100%}`,
+  );
+}
+
 async function signInToDemoBusiness(contact, language) {
   let user;
   // Parallel workers share the test logins, so one can invalidate another's code.
@@ -37,10 +50,13 @@ async function signInToDemoBusiness(contact, language) {
 }
 
 export const test = base.extend({
-  async page({page, viewport}, provide) {
+  fontScale: [1, {option: true}],
+
+  async page({page, viewport, fontScale}, provide) {
     const session = await page.context().newCDPSession(page);
     const insets = viewport.width < 700 ? PHONE_INSETS : TABLET_INSETS;
     await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+    await emulateFontScale(page, fontScale);
     await provide(page);
   },
 

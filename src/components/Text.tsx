@@ -28,6 +28,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      testID={props.allowFontScaling === false ? 'unscaled-text' : undefined}
       style={[
         styles.text,
         variantStyles[variant],

@@ -58,7 +58,7 @@ export function SectionBarItem({
       <Text
         variant={isSelected ? 'captionBold' : 'caption'}
         color={color}
-        maxFontSizeMultiplier={1}
+        allowFontScaling={false}
         style={styles.label}>
         {t(`common.sections.${section}`)}
       </Text>

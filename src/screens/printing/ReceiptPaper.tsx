@@ -81,6 +81,7 @@ function PaperLine({
         <Text
           key={cells.length}
           allowFontScaling={false}
+          testID="unscaled-text"
           style={[styles.cell, emphasis !== 'normal' && styles.bold, geometry]}>
           {character}
         </Text>,

@@ -45,12 +45,12 @@ export function ToolButton({
       <View style={styles.iconRow}>
         <Icon name={icon} size={20} color="brand" />
         {count > 0 && (
-          <Text variant="captionBold" color="warning" maxFontSizeMultiplier={1}>
+          <Text variant="captionBold" color="warning" allowFontScaling={false}>
             {count}
           </Text>
         )}
       </View>
-      <Text variant="captionBold" color="brand" maxFontSizeMultiplier={1}>
+      <Text variant="captionBold" color="brand" allowFontScaling={false}>
         {shortLabel}
       </Text>
     </Touchable>
