@@ -2,6 +2,7 @@ import type {JSX, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../constants/colors';
 import {radii, spacing} from '../constants/spacing';
 import {Button, type ButtonProps} from './Button';
@@ -36,6 +37,13 @@ export function Dialog({
   children,
 }: DialogProps): JSX.Element {
   const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const margins = {
+    marginTop: insets.top + spacing.lg,
+    marginRight: insets.right + spacing.lg,
+    marginBottom: insets.bottom + spacing.lg,
+    marginLeft: insets.left + spacing.lg,
+  };
   return (
     <Modal
       isVisible
@@ -46,6 +54,7 @@ export function Dialog({
       backdropTransitionInTiming={FADE_DURATION_MS}
       backdropColor={colors.text}
       backdropOpacity={0.5}
+      style={margins}
       onBackButtonPress={() => !isLocked && onClose()}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <ScrollView

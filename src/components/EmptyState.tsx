@@ -2,6 +2,7 @@ import type {JSX} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, tones, type Tone} from '../constants/colors';
 import {radii, spacing} from '../constants/spacing';
+import {useLayout} from '../hooks/useLayout';
 import {Button, type ButtonProps} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -22,14 +23,16 @@ export function EmptyState({
   tone = 'brand',
   actions = [],
 }: EmptyStateProps): JSX.Element {
+  const {isShort} = useLayout();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isShort && styles.compactContainer]}>
       <View
         style={[
           styles.iconCircle,
+          isShort && styles.compactIconCircle,
           {backgroundColor: colors[tones[tone].fill]},
         ]}>
-        <Icon name={icon} size={36} color={tones[tone].text} />
+        <Icon name={icon} size={isShort ? 28 : 36} color={tones[tone].text} />
       </View>
       <Text variant="rowTitle" align="center">
         {title}
@@ -60,6 +63,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xl,
   },
+  compactContainer: {paddingVertical: spacing.md},
   iconCircle: {
     width: 72,
     height: 72,
@@ -68,6 +72,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radii.full,
   },
+  compactIconCircle: {width: 56, height: 56, marginBottom: 0},
   message: {maxWidth: 360},
   actions: {
     minWidth: 160,

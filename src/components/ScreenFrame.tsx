@@ -4,6 +4,7 @@ import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../constants/colors';
 import {sizes, spacing} from '../constants/spacing';
+import {useLayout} from '../hooks/useLayout';
 import {Button} from './Button';
 import {Text} from './Text';
 
@@ -29,6 +30,7 @@ export function ScreenFrame({
   children,
 }: ScreenFrameProps): JSX.Element {
   const {t} = useTranslation();
+  const {isLandscape} = useLayout();
   const insets = useSafeAreaInsets();
   const topBarInsets = {
     minHeight: sizes.topBar + insets.top,
@@ -37,11 +39,13 @@ export function ScreenFrame({
     paddingRight: spacing.md + insets.right,
   };
   const bodyInsets = {
-    paddingRight: insets.right,
-    paddingBottom: hasBottomInset ? insets.bottom : 0,
+    marginRight: insets.right,
+    marginBottom: hasBottomInset ? insets.bottom : 0,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, isLandscape && styles.landscapeScreen]}>
       <View style={[styles.topBar, topBarInsets]}>
         <View style={styles.titles}>
           {onBack && (
@@ -72,6 +76,8 @@ export function ScreenFrame({
 
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.background},
+  // Navy safe areas continue the top bar and any total bar, whatever the color of each pane.
+  landscapeScreen: {backgroundColor: colors.brand},
   topBar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -81,5 +87,5 @@ const styles = StyleSheet.create({
   titles: {flex: 1, flexDirection: 'row', alignItems: 'center'},
   title: {flexShrink: 1},
   fixedTitle: {flexShrink: 0},
-  body: {flex: 1},
+  body: {flex: 1, backgroundColor: colors.background},
 });

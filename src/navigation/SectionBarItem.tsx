@@ -17,8 +17,16 @@ const SECTION_ICONS: Record<keyof SectionTabsParamList, IconName> = {
   settings: 'cog-outline',
 };
 
-const RAIL_COLORS = {selected: 'accent', unselected: 'onBrandMuted'} as const;
-const BOTTOM_BAR_COLORS = {selected: 'brand', unselected: 'textMuted'} as const;
+const RAIL_COLORS = {
+  selected: 'accent',
+  unselected: 'onBrandMuted',
+  indicator: 'brandRaised',
+} as const;
+const BOTTOM_BAR_COLORS = {
+  selected: 'brand',
+  unselected: 'textMuted',
+  indicator: 'brandTint',
+} as const;
 
 interface SectionBarItemProps {
   section: keyof SectionTabsParamList;
@@ -42,18 +50,13 @@ export function SectionBarItem({
       role="tab"
       aria-selected={isSelected}
       onPress={onPress}
-      style={[
-        styles.item,
-        isLandscape
-          ? [styles.railItem, isSelected && styles.selectedRailItem]
-          : styles.bottomItem,
-      ]}>
+      style={[styles.item, isLandscape ? styles.railItem : styles.bottomItem]}>
       <View
         style={[
           styles.iconArea,
-          isSelected && !isLandscape && styles.selectedIconArea,
+          isSelected && {backgroundColor: colors[palette.indicator]},
         ]}>
-        <Icon name={SECTION_ICONS[section]} size={26} color={color} />
+        <Icon name={SECTION_ICONS[section]} size={24} color={color} />
       </View>
       <Text
         variant={isSelected ? 'captionBold' : 'caption'}
@@ -64,7 +67,11 @@ export function SectionBarItem({
       </Text>
       {badgeCount > 0 && (
         <View style={styles.badge}>
-          <Text variant="captionBold" color="onBrand" align="center">
+          <Text
+            variant="captionBold"
+            color="onBrand"
+            align="center"
+            allowFontScaling={false}>
             {badgeCount}
           </Text>
         </View>
@@ -75,17 +82,15 @@ export function SectionBarItem({
 
 const styles = StyleSheet.create({
   item: {alignItems: 'center', justifyContent: 'center'},
-  railItem: {height: 64, borderRadius: radii.card},
-  selectedRailItem: {backgroundColor: colors.brandRaised},
+  railItem: {height: 64, gap: 2, borderRadius: radii.card},
   bottomItem: {flex: 1, height: 60},
   iconArea: {
     width: 56,
-    height: 30,
+    height: 32,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
   },
-  selectedIconArea: {backgroundColor: colors.brandTint},
   // "Truckloads" must fit a fifth of a 360-point screen.
   label: {fontSize: 13},
   badge: {

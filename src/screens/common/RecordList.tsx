@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {useState, type JSX} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors} from '../../constants/colors';
 import {selectRecordColumns} from './recordColumns';
 import {RecordRow} from './RecordRow';
@@ -43,7 +43,11 @@ export function RecordList({
       // A hidden screen reports a width of 0.
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}>
       {items.length === 0 ? (
-        emptyState
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.emptyContent}>
+          {emptyState}
+        </ScrollView>
       ) : (
         <>
           {columns.isTable && (
@@ -81,4 +85,5 @@ export function RecordList({
 
 const styles = StyleSheet.create({
   container: {flex: 1, backgroundColor: colors.surface},
+  emptyContent: {flexGrow: 1},
 });
