@@ -24,11 +24,21 @@ from stallbook.imports.values import parse_amount
 from stallbook.ledger.names import normalize_name
 
 # The patterns are matched against lower-case text without spaces.
-TOTAL_LABEL = re.compile(r"((本页)?(合计|总计|共计|小计)(金额|欠款)?|(grand|sub)?totals?)([:(].*)?")
+BUYER_COUNT = r"共? ?\d+ ?[户人家位个笔条]"
+TOTAL_WORD = r"[合总共小累]计|汇总|总(欠款|金额|额|数|共|和)"
+TOTAL_LABEL = re.compile(
+    rf"(本[页月年]|以上|全部|欠款|金额|总)?({TOTAL_WORD})(金额|欠款)?({BUYER_COUNT})?:?"
+    r"|(grand|sub-?)?totals?(owed|due|debt|amount|balance|outstanding)?:?"
+)
+LABEL_SUFFIX = re.compile(r"[:(].*")
 FOOTNOTE = re.compile(
     r"(注|备注|说明|制表人?|审核人?|(制表|打印|导出)(日期|时间)|notes?|source):.*"
 )
 DIVIDER = re.compile(r"[-–—=_*~`./]+|\(?以下空白\)?")
+# Searched in a normalized name, which keeps its spaces.
+TOTAL_LIKE_NAME = re.compile(
+    rf"{TOTAL_WORD}|一共|^(全部|所有|总欠)|^{BUYER_COUNT}$|\b((sub)?totals?|sum)\b"
+)
 ROW_NUMBER_HEADERS = {"序号", "编号", "#", "no", "no.", "id"}
 
 
@@ -49,6 +59,7 @@ def parse_file(content: bytes, today: date) -> ParsedFile:
     if sheet.is_delimited_text:
         _mark_shifted_rows(rows, buyer_rows, header)
     _mark_duplicate_names(rows)
+    _mark_possible_total(rows)
     return ParsedFile(
         rows=rows,
         ignored_columns=_find_ignored_columns(buyer_rows, header),
@@ -69,14 +80,20 @@ def _is_buyer_row(row: SheetRow, header: Header) -> bool:
         return False
     if not any(row.get_cell(index) for index in header.column_indexes.values()):
         return False
-    filled_cells = [cell for cell in row.cells if cell]
-    first_label = _normalize_label(row.cells[0])
-    name = row.get_cell(header.column_indexes[ImportColumn.NAME])
-    name_label = _normalize_label(name or filled_cells[0])
-    if TOTAL_LABEL.fullmatch(first_label) or TOTAL_LABEL.fullmatch(name_label):
+    if _is_total_row(row, header):
         return False
-    labels = map(_normalize_label, filled_cells)
+    labels = [_normalize_label(cell) for cell in row.cells if cell]
     return not all(FOOTNOTE.fullmatch(label) or DIVIDER.fullmatch(label) for label in labels)
+
+
+def _is_total_row(row: SheetRow, header: Header) -> bool:
+    """The label replaces the name, or is alone in a first column that does not hold notes."""
+    starts_with_note = header.column_indexes.get(ImportColumn.NOTE) == 0
+    if not starts_with_note and TOTAL_LABEL.fullmatch(_normalize_label(row.cells[0])):
+        return True
+    name = row.get_cell(header.column_indexes[ImportColumn.NAME])
+    label = _normalize_label(name or next(cell for cell in row.cells if cell))
+    return TOTAL_LABEL.fullmatch(LABEL_SUFFIX.sub("", label)) is not None
 
 
 def _normalize_label(cell: Cell) -> str:
@@ -108,6 +125,13 @@ def _mark_duplicate_names(rows: list[ImportRow]) -> None:
         if row.name and normalized_name in seen_names:
             add_row_error(row, ImportColumn.NAME, ImportErrorCode.DUPLICATE_NAME, row.name)
         seen_names.add(normalized_name)
+
+
+def _mark_possible_total(rows: list[ImportRow]) -> None:
+    """A total under a label that `TOTAL_LABEL` lacks would double the imported debt."""
+    last_row = rows[-1]
+    if len(rows) > 1 and TOTAL_LIKE_NAME.search(normalize_name(last_row.name)):
+        add_row_error(last_row, ImportColumn.NAME, ImportErrorCode.POSSIBLE_TOTAL, last_row.name)
 
 
 def _find_ignored_columns(rows: list[SheetRow], header: Header) -> list[IgnoredColumn]:

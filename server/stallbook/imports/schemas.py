@@ -20,6 +20,7 @@ class ImportColumn(StrEnum):
 class ImportErrorCode(StrEnum):
     MISSING_NAME = "missing_name"
     DUPLICATE_NAME = "duplicate_name"
+    POSSIBLE_TOTAL = "possible_total"
     TEXT_TOO_LONG = "text_too_long"
     INVALID_AMOUNT = "invalid_amount"
     AMBIGUOUS_AMOUNT = "ambiguous_amount"

@@ -97,6 +97,38 @@ def test_name_that_starts_with_a_total_label_is_a_buyer():
     assert [row.name for row in rows] == ["Total Foods"]
 
 
+@pytest.mark.parametrize("label", ["汇总", "总合计", "累计", "总欠款", "合计 2 户", "Total owed"])
+def test_total_row_is_skipped(label):
+    content = f"姓名,欠款\n老王,100\n老李,200\n{label},300\n".encode()
+
+    assert [row.name for row in parse_file(content, TODAY).rows] == ["老王", "老李"]
+
+
+@pytest.mark.parametrize("name", ["东区一月汇总", "共 2 户", "Total for January"])
+def test_last_row_with_a_total_like_name_is_an_error(name):
+    content = f"姓名,欠款\n老王,100\n老李,200\n{name},300\n".encode()
+
+    assert parse_errors(content) == [(4, "name", "possible_total", name)]
+
+
+@pytest.mark.parametrize("name", ["王总", "总店", "老张"])
+def test_last_buyer_whose_debt_equals_the_sum_above_is_new(name):
+    content = f"姓名,欠款\n老王,100\n老李,200\n{name},300\n".encode()
+
+    last_row = parse_file(content, TODAY).rows[-1]
+
+    assert (last_row.name, last_row.status) == (name, "new")
+
+
+@pytest.mark.parametrize(
+    ("header", "text"), [("备注", "合计:3车"), ("备注", "合计"), ("货品", "合计:3车")]
+)
+def test_buyer_row_that_starts_with_a_total_word_is_kept(header, text):
+    content = f"{header},姓名,欠款\n{text},老王,100\n".encode()
+
+    assert [row.name for row in parse_file(content, TODAY).rows] == ["老王"]
+
+
 @pytest.mark.parametrize("header", ["余额", "金额", "欠款(万元)", ""])
 def test_money_column_with_an_unknown_header_is_reported(header):
     assert get_ignored_columns(f"姓名,{header}\n阿堃,1.5\n") == [("B", header, True)]

@@ -59,6 +59,8 @@ export const buyerImport = {
   rowErrors: {
     missing_name: 'the name is missing.',
     duplicate_name: '“{{value}}” is also in an earlier row.',
+    possible_total:
+      '“{{value}}” looks like a total. Delete the row, or move it up if it is a buyer.',
     text_too_long:
       'too long. Names and phones take 40 characters, notes take 200.',
     invalid_amount: '“{{value}}” is not an amount.',

@@ -52,6 +52,8 @@ export const buyerImport: ChineseStrings<typeof english> = {
   rowErrors: {
     missing_name: '没填名称。',
     duplicate_name: '“{{value}}”和前面的行重名。',
+    possible_total:
+      '“{{value}}”像是合计，请删掉这一行；如果是客户，请把这一行往上移。',
     text_too_long: '太长了，名称和电话最多 40 个字，备注最多 200 个字。',
     invalid_amount: '“{{value}}”不是金额。',
     ambiguous_amount: '“{{value}}”看不准是多少，请写成 1200.50 这样。',
