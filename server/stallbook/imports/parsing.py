@@ -1,5 +1,6 @@
 """Parses an import file to buyer rows, without the database."""
 
+import hashlib
 import re
 import unicodedata
 from dataclasses import dataclass
@@ -44,6 +45,7 @@ ROW_NUMBER_HEADERS = {"序号", "编号", "#", "no", "no.", "id"}
 
 @dataclass(frozen=True)
 class ParsedFile:
+    content_hash: str
     rows: list[ImportRow]
     ignored_columns: list[IgnoredColumn]
     ignored_sheets: list[str]
@@ -61,6 +63,7 @@ def parse_file(content: bytes, today: date) -> ParsedFile:
     _mark_duplicate_names(rows)
     _mark_possible_total(rows)
     return ParsedFile(
+        content_hash=hashlib.sha256(content).hexdigest(),
         rows=rows,
         ignored_columns=_find_ignored_columns(buyer_rows, header),
         ignored_sheets=[other.name for other in sheets if other is not sheet and other.rows],

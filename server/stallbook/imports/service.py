@@ -3,7 +3,7 @@
 import asyncio
 from collections import Counter
 from datetime import datetime
-from uuid import uuid4
+from uuid import UUID, uuid5
 
 from sqlalchemy import select
 
@@ -43,7 +43,7 @@ async def preview_import(caller: Caller, content: bytes) -> ImportPreview:
     await _require_owner(caller)
     parsed_file = await _parse_in_thread(content)
     async with read_business(caller) as read:
-        await _mark_existing_buyers(read, parsed_file.rows)
+        await _mark_existing_buyers(read, parsed_file)
     return ImportPreview(
         rows=parsed_file.rows,
         totals=_calculate_totals(parsed_file.rows),
@@ -54,18 +54,22 @@ async def preview_import(caller: Caller, content: bytes) -> ImportPreview:
 
 async def import_buyers(caller: Caller, content: bytes) -> CreateResult[ImportTotals]:
     await _require_owner(caller)
-    rows = (await _parse_in_thread(content)).rows
+    parsed_file = await _parse_in_thread(content)
+    rows = parsed_file.rows
     if error_count := _calculate_totals(rows).error_count:
         message = f"errorCount={error_count}; the preview lists each row's errors"
         raise build_file_error(ImportFileErrorReason.ROWS_HAVE_ERRORS, message)
     async with write_business(caller, EventType.BUYER_UPDATED) as write:
         # The role can change while the file is parsed.
         write.require_owner()
-        await _mark_existing_buyers(write, rows)
+        await _mark_existing_buyers(write, parsed_file)
         new_rows = [row for row in rows if row.status is ImportRowStatus.NEW]
         for start in range(0, len(new_rows), BATCH_ROW_COUNT):
             batch = new_rows[start : start + BATCH_ROW_COUNT]
-            await insert_buyers(write, [_build_request(row) for row in batch])
+            requests = [
+                _build_request(_derive_buyer_id(write, parsed_file, row), row) for row in batch
+            ]
+            await insert_buyers(write, requests)
         if not new_rows:
             write.set_rollback_only()
     return CreateResult(_calculate_totals(rows), is_new=bool(new_rows))
@@ -80,13 +84,24 @@ async def _parse_in_thread(content: bytes) -> ParsedFile:
     return await asyncio.to_thread(parse_file, content, datetime.now(CHINA_TIME_ZONE).date())
 
 
-async def _mark_existing_buyers(transaction: BusinessTransaction, rows: list[ImportRow]) -> None:
-    statement = select(buyers.c.normalized_name).where(
-        buyers.c.business_id == transaction.business_id, ~buyers.c.deleted
+def _derive_buyer_id(
+    transaction: BusinessTransaction, parsed_file: ParsedFile, row: ImportRow
+) -> UUID:
+    """Derive an id that identifies the row's buyer after a rename or a deletion."""
+    return uuid5(transaction.business_id, f"{parsed_file.content_hash}:{row.row_number}")
+
+
+async def _mark_existing_buyers(transaction: BusinessTransaction, parsed_file: ParsedFile) -> None:
+    statement = select(buyers.c.id, buyers.c.normalized_name, buyers.c.deleted).where(
+        buyers.c.business_id == transaction.business_id
     )
-    existing_names = set(await transaction.connection.scalars(statement))
-    for row in rows:
-        if row.status is ImportRowStatus.NEW and normalize_name(row.name) in existing_names:
+    stored_buyers = (await transaction.connection.execute(statement)).all()
+    stored_ids = {buyer.id for buyer in stored_buyers}
+    existing_names = {buyer.normalized_name for buyer in stored_buyers if not buyer.deleted}
+    for row in parsed_file.rows:
+        was_imported = _derive_buyer_id(transaction, parsed_file, row) in stored_ids
+        has_existing_name = normalize_name(row.name) in existing_names
+        if row.status is ImportRowStatus.NEW and (was_imported or has_existing_name):
             row.status = ImportRowStatus.EXISTING
 
 
@@ -103,9 +118,9 @@ def _calculate_totals(rows: list[ImportRow]) -> ImportTotals:
     )
 
 
-def _build_request(row: ImportRow) -> BuyerCreate:
+def _build_request(buyer_id: UUID, row: ImportRow) -> BuyerCreate:
     return BuyerCreate(
-        client_id=uuid4(),
+        client_id=buyer_id,
         name=row.name,
         phone=row.phone,
         note=row.note,

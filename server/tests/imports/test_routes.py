@@ -95,6 +95,17 @@ def test_repeated_import_changes_nothing(api):
     assert parse_success(api.get("/snapshot"))["cursor"] == expected_version
 
 
+def test_repeated_import_skips_a_renamed_buyer(api):
+    content = "姓名,欠款\n老王,100\n".encode()
+    upload_file(api, IMPORT_PATH, content)
+    [buyer] = parse_success(api.get("/buyers"))
+    api.patch(f"/buyers/{buyer['id']}", {"name": "王记水果"})
+
+    upload_file(api, IMPORT_PATH, content)
+
+    assert get_balances_by_name(api) == {"王记水果": (10_000, 0)}
+
+
 def test_concurrent_imports_add_each_buyer_once(api):
     with ThreadPoolExecutor() as executor:
         futures = [executor.submit(upload_file, api, IMPORT_PATH) for _ in range(2)]
