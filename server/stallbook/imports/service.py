@@ -2,6 +2,7 @@
 
 import asyncio
 from collections import Counter
+from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime
 from uuid import UUID, uuid5
 
@@ -30,6 +31,9 @@ from stallbook.transactions import BusinessTransaction, Caller, read_business, w
 
 # Bounds the memory and the event loop time of one INSERT; all batches share one transaction.
 BATCH_ROW_COUNT = 1_000
+
+# Each parse holds an inflated workbook in memory, so further files wait for a thread.
+parse_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="import-parser")
 
 
 async def get_import_template(caller: Caller, language: Language) -> Download:
@@ -81,7 +85,10 @@ async def _require_owner(caller: Caller) -> None:
 
 
 async def _parse_in_thread(content: bytes) -> ParsedFile:
-    return await asyncio.to_thread(parse_file, content, datetime.now(CHINA_TIME_ZONE).date())
+    today = datetime.now(CHINA_TIME_ZONE).date()
+    return await asyncio.get_running_loop().run_in_executor(
+        parse_executor, parse_file, content, today
+    )
 
 
 def _derive_buyer_id(

@@ -1,12 +1,12 @@
 """The rows of text to which every file format is converted."""
 
 import re
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 
 from stallbook.imports.errors import build_file_error
-from stallbook.imports.limits import MAX_CELL_COUNT, MAX_SHEET_ROW_COUNT
+from stallbook.imports.limits import MAX_CELL_COUNT, MAX_CHARACTER_COUNT, MAX_SHEET_ROW_COUNT
 from stallbook.imports.schemas import ImportFileErrorReason
 
 ZERO_WIDTH_CHARACTERS = re.compile(r"[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
@@ -49,16 +49,29 @@ class RowConverter:
 
     def __init__(self) -> None:
         self._cell_count = 0
+        self._character_count = 0
 
-    def convert_rows(self, value_rows: Iterable[Sequence[object]]) -> list[SheetRow]:
+    def convert_rows(self, value_rows: Iterable[Iterable[object]]) -> list[SheetRow]:
         rows = []
         for number, values in enumerate(value_rows, start=1):
-            self._cell_count += len(values)
+            cells = []
+            for value in values:
+                self._count_characters(value)
+                cells.append(_convert_value(value))
+            self._cell_count += len(cells)
             check_sheet_size(number, self._cell_count)
-            cells = [_convert_value(value) for value in values]
             if any(cells):
                 rows.append(SheetRow(number, cells))
         return rows
+
+    def _count_characters(self, value: object) -> None:
+        if isinstance(value, Cell):
+            self._character_count += len(str(value))
+        if self._character_count > MAX_CHARACTER_COUNT:
+            raise build_file_error(
+                ImportFileErrorReason.SHEET_TOO_LARGE,
+                f"characterCount={self._character_count} exceeds {MAX_CHARACTER_COUNT}",
+            )
 
 
 def check_sheet_size(row_count: int, cell_count: int) -> None:

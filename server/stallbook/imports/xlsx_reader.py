@@ -2,7 +2,7 @@
 
 import io
 import zipfile
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import closing
 
 from openpyxl import load_workbook
@@ -66,14 +66,17 @@ def _check_archive(archive: zipfile.ZipFile) -> None:
         )
 
 
-def _iterate_values(result_sheet: Worksheet, formula_sheet: Worksheet) -> Iterator[list[object]]:
+def _iterate_values(
+    result_sheet: Worksheet, formula_sheet: Worksheet
+) -> Iterator[Iterable[object]]:
     row_count = result_sheet.max_row or 0
     check_sheet_size(row_count, row_count * (result_sheet.max_column or 0))
     # Some programs declare a dimension smaller than the data, to which openpyxl would truncate it.
     result_sheet.reset_dimensions()
     formula_sheet.reset_dimensions()
     for result_cells, formula_cells in zip(result_sheet.rows, formula_sheet.rows, strict=True):
-        yield list(map(_get_value, result_cells, formula_cells))
+        # Lazy, so that the character limit applies before a whole row of strings is copied.
+        yield map(_get_value, result_cells, formula_cells)
 
 
 def _get_value(result_cell: ReadOnlyCell, formula_cell: ReadOnlyCell) -> object:

@@ -1,11 +1,14 @@
 import io
+import secrets
 import zipfile
 from datetime import date
 from pathlib import Path
 
 import pytest
+import xlsxwriter
 
-from stallbook.imports.limits import MAX_INFLATED_BYTES
+from stallbook.errors import ImportFileInvalidError
+from stallbook.imports.limits import MAX_CHARACTER_COUNT, MAX_INFLATED_BYTES
 from stallbook.imports.parsing import parse_file
 from tests.imports.import_files import (
     SAMPLE_VALUES,
@@ -123,6 +126,16 @@ def test_zip_bomb_is_refused(inflated_bytes):
     content = replace_in_sheet_xml(SAMPLE_XLSX, b"<sheetData>", b"<sheetData>" + padding)
 
     assert get_refusal_reason(content) == "sheet_too_large"
+
+
+def test_shared_string_repeated_beyond_the_character_limit_is_refused():
+    text = secrets.token_hex(16_000)
+    output = io.BytesIO()
+    with xlsxwriter.Workbook(output) as workbook:
+        workbook.add_worksheet().write_row(0, 0, [text] * (MAX_CHARACTER_COUNT // len(text) + 1))
+
+    with pytest.raises(ImportFileInvalidError, match="characterCount"):
+        parse_file(output.getvalue(), TODAY)
 
 
 def test_xml_entity_declaration_is_refused():
