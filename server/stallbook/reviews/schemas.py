@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from pydantic import AwareDatetime
+from pydantic import AwareDatetime, ValidationError, ValidatorFunctionWrapHandler, field_validator
 
 from stallbook.buyers.schemas import BuyerCreate
 from stallbook.ledger.enums import ReviewEntryType, ReviewStatus
@@ -37,6 +37,15 @@ class ReviewItemCreate(ApiModel):
     error_code: Identifier
     created_by: UUID | None = None
     created_at: AwareDatetime | None = None
+
+    @field_validator("created_at", mode="wrap")
+    @classmethod
+    def discard_invalid_time(cls, value: object, validate: ValidatorFunctionWrapHandler) -> object:
+        """The entry may have been rejected for this value, which must not fail its upload too."""
+        try:
+            return validate(value)
+        except ValidationError:
+            return None
 
 
 class ReviewUploadResult(ApiModel):

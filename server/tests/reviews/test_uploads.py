@@ -32,6 +32,15 @@ def test_pending_item_has_no_effect_on_ledger(api, buyer):
     assert api.create_sale(buyer)["receiptNo"] == 1
 
 
+@pytest.mark.parametrize(
+    "created_at", ["Invalid Date", "+275760-09-13T00:00:00Z", "2027-01-08T10:00"]
+)
+def test_entry_with_invalid_time_is_stored(api, buyer, created_at):
+    body = build_sale_body(buyer, createdAt=created_at)
+
+    assert upload_entry(api, "sale", body, createdAt=created_at)["status"] == "pending"
+
+
 def test_repeated_upload_returns_stored_item(api, buyer):
     body = build_upload_body("sale", build_sale_body(buyer))
     first_response = api.post("/review-items", body)
