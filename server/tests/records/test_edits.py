@@ -1,5 +1,6 @@
 from tests.api_client import (
     build_deposit_body,
+    build_repayment_body,
     build_replaced_record,
     build_sale_body,
     get_refusal,
@@ -165,3 +166,27 @@ def test_clerk_cannot_change_note(clerk_api, buyer):
     response = clerk_api.patch(f"/records/{sale['id']}", {"note": "订货"})
 
     assert get_refusal(response) == (403, "owner_required")
+
+
+def test_repayment_edit_is_refused_when_open_later_sale_spent_its_excess(api, buyer):
+    api.create_sale(buyer, total=10_000)
+    repayment = api.create_repayment(buyer, received=15_000)
+    api.create_sale(buyer, total=8_000, depositUsed=5_000)
+    body = build_repayment_body(
+        buyer, received=15_000, method="transfer", replacedRecord=build_replaced_record(repayment)
+    )
+
+    assert get_refusal(api.post("/repayments", body)) == (409, "negative_deposit_balance")
+
+
+def test_repayment_edit_succeeds_once_later_sale_uses_no_deposit(api, buyer):
+    api.create_sale(buyer, total=10_000)
+    repayment = api.create_repayment(buyer, received=15_000)
+    later_sale = api.create_sale(buyer, total=8_000, depositUsed=5_000)
+    api.create_sale(buyer, total=8_000, replacedRecord=build_replaced_record(later_sale))
+
+    api.create_repayment(
+        buyer, received=15_000, method="transfer", replacedRecord=build_replaced_record(repayment)
+    )
+
+    assert api.get_balances(buyer) == {"debt": 3_000, "deposit": 0}
