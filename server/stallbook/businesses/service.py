@@ -1,9 +1,9 @@
 """Creates, lists and updates businesses."""
 
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
@@ -14,8 +14,13 @@ from stallbook.businesses.schemas import BusinessCreate, BusinessUpdate, Busines
 from stallbook.events import EventType
 from stallbook.idempotency import CreateResult
 from stallbook.ledger.enums import MemberStatus, Role
-from stallbook.models import businesses, members
-from stallbook.transactions import Caller, read_business, write_business
+from stallbook.ledger.trading_days import (
+    MIN_STORED_INSTANT,
+    get_trading_date,
+    get_trading_day_start,
+)
+from stallbook.models import businesses, members, records
+from stallbook.transactions import BusinessWrite, Caller, read_business, write_business
 
 
 async def list_businesses(engine: AsyncEngine, user_id: UUID) -> list[BusinessWithRole]:
@@ -52,6 +57,8 @@ async def create_business(
 async def update_business(caller: Caller, request: BusinessUpdate) -> BusinessWithRole:
     async with write_business(caller, EventType.BUSINESS_UPDATED) as write:
         write.require_owner()
+        if request.day_start_hour is not None and request.day_start_hour != write.day_start_hour:
+            await _shift_opening_records(write, request.day_start_hour)
         result = await write.connection.execute(
             update(businesses)
             .where(businesses.c.id == write.business_id)
@@ -59,6 +66,21 @@ async def update_business(caller: Caller, request: BusinessUpdate) -> BusinessWi
             .returning(businesses)
         )
         return BusinessWithRole(role=write.role, **result.mappings().one())
+
+
+async def _shift_opening_records(write: BusinessWrite, new_start_hour: int) -> None:
+    """Keep each opening record at the start of its trading day, and never in the future."""
+    shifted_time = records.c.created_at + timedelta(hours=new_start_hour - write.day_start_hour)
+    today = get_trading_date(write.started_at, new_start_hour)
+    today_start = get_trading_day_start(today, new_start_hour)
+    await write.connection.execute(
+        update(records)
+        .where(records.c.business_id == write.business_id, records.c.is_opening)
+        .values(
+            created_at=func.least(func.greatest(shifted_time, MIN_STORED_INSTANT), today_start),
+            version=write.version,
+        )
+    )
 
 
 async def _insert_owner(

@@ -7,8 +7,10 @@ from stallbook.buyers.creation import insert_buyers
 from stallbook.buyers.schemas import BuyerCreate
 from stallbook.errors import DuplicateBuyerNameError
 from stallbook.events import EventType
+from stallbook.ledger.trading_days import CHINA_TIME_ZONE
 from stallbook.transactions import Caller, write_business
 from tests.api_client import build_replaced_record, build_sale_body, generate_id, get_refusal
+from tests.reports.report_client import set_day_start_hour
 from tests.statement_log import capture_statements
 
 
@@ -60,6 +62,32 @@ def test_opening_debt_is_dated_at_start_of_trading_day(api):
     api.create_buyer(openingDebt=100, openingDebtOn="2025-03-01")
 
     assert list_records(api)[0]["createdAt"] == "2025-02-28T18:00:00Z"
+
+
+@pytest.mark.parametrize("hour", [0, 4, 23])
+def test_opening_debt_keeps_its_date_when_day_start_hour_changes(api, hour):
+    set_day_start_hour(api, 2)
+    buyer = api.create_buyer(openingDebt=100, openingDebtOn="2025-03-01")
+
+    set_day_start_hour(api, hour)
+
+    [debt] = api.get_changes(since=buyer["version"])["records"]
+    assert datetime.fromisoformat(debt["createdAt"]) == datetime(
+        2025, 3, 1, hour, tzinfo=CHINA_TIME_ZONE
+    )
+
+
+def test_day_start_hour_change_moves_no_opening_debt_to_the_future(create_member_api, time_machine):
+    time_machine.move_to(datetime(2025, 3, 1, 3, tzinfo=CHINA_TIME_ZONE))
+    api = create_member_api()
+    api.create_buyer(openingDebt=100)
+
+    set_day_start_hour(api, 4)
+
+    [debt] = list_records(api)
+    assert datetime.fromisoformat(debt["createdAt"]) == datetime(
+        2025, 2, 28, 4, tzinfo=CHINA_TIME_ZONE
+    )
 
 
 @pytest.mark.parametrize("opening_date", ["0001-01-01", "9999-12-31"])
