@@ -22,6 +22,8 @@ from stallbook.gateways import DeliveryError, Gateways
 from stallbook.models import sign_in_codes
 
 INVALID_CODE_MESSAGE = "code is wrong, used or expired"
+# The `code_hash` of a reserved row until its code is hashed. It matches no code.
+PENDING_HASH = ""
 
 logger = logging.getLogger(__name__)
 
@@ -32,9 +34,12 @@ async def request_code(
     sender = gateways.email_sender if is_email_address(contact) else gateways.sms_sender
     if sender is None:
         raise SmsNotConfiguredError("SMS_WEBHOOK_URL is not set; sign in by e-mail")
+    code_id = await _reserve_code(engine, settings, contact, client_address)
+    # Hashing and sending are slow, so neither holds a lock or a connection.
     code = f"{secrets.randbelow(1_000_000):06d}"
-    # The code is committed first, so that a slow sender holds no lock or connection.
-    code_id = await _store_code(engine, settings, contact, client_address, code)
+    code_hash = await asyncio.to_thread(pbkdf2_sha256.hash, code)
+    async with engine.begin() as connection:
+        await _update_code(connection, code_id, code_hash=code_hash)
     try:
         await sender.send_code(contact, code)
     except DeliveryError as error:
@@ -74,9 +79,10 @@ async def verify_code(
         return await start_session(connection, settings, contact)
 
 
-async def _store_code(
-    engine: AsyncEngine, settings: Settings, contact: str, client_address: str, code: str
+async def _reserve_code(
+    engine: AsyncEngine, settings: Settings, contact: str, client_address: str
 ) -> UUID:
+    """Check the rate limits, and insert the row that counts toward them."""
     code_id = uuid4()
     async with engine.begin() as connection:
         await _acquire_lock(connection, AdvisoryLock.SIGN_IN_CONTACT, contact)
@@ -89,20 +95,22 @@ async def _store_code(
                 id=code_id,
                 contact=contact,
                 client_address=client_address,
-                code_hash=await asyncio.to_thread(pbkdf2_sha256.hash, code),
+                code_hash=PENDING_HASH,
                 created_at=now,
             )
         )
     return code_id
 
 
-async def _update_code(connection: AsyncConnection, code_id: UUID, **flags: bool) -> None:
+async def _update_code(connection: AsyncConnection, code_id: UUID, **values: bool | str) -> None:
     await connection.execute(
-        update(sign_in_codes).where(sign_in_codes.c.id == code_id).values(flags)
+        update(sign_in_codes).where(sign_in_codes.c.id == code_id).values(values)
     )
 
 
 async def _matches_hash(code: str, code_hash: str) -> bool:
+    if code_hash == PENDING_HASH:
+        return False
     ascii_code = unicodedata.normalize("NFKC", code)
     return await asyncio.to_thread(pbkdf2_sha256.verify, ascii_code, code_hash)
 

@@ -1,6 +1,5 @@
 """Sends sign-in codes to the operator's webhook, which forwards them to an SMS provider."""
 
-import asyncio
 import json
 from dataclasses import dataclass
 from http.client import HTTPException
@@ -10,6 +9,7 @@ from urllib.request import HTTPRedirectHandler, Request, build_opener
 from pydantic import SecretStr
 
 from stallbook.gateways import DELIVERY_TIMEOUT_SECONDS, DeliveryError
+from stallbook.gateways.executor import run_delivery
 
 
 class NoRedirectHandler(HTTPRedirectHandler):
@@ -26,7 +26,7 @@ class WebhookSmsSender:
 
     async def send_code(self, phone: str, code: str, /) -> None:
         try:
-            await asyncio.to_thread(self._post_json, {"phone": phone, "code": code})
+            await run_delivery(lambda: self._post_json({"phone": phone, "code": code}))
         except HTTPError as error:
             raise DeliveryError(f"SMS webhook replied with status={error.code}") from error
         except HTTPException as error:

@@ -1,6 +1,5 @@
 """Sends sign-in codes by e-mail."""
 
-import asyncio
 import smtplib
 import ssl
 from dataclasses import dataclass
@@ -9,6 +8,7 @@ from email.utils import formatdate, make_msgid, parseaddr
 
 from stallbook.config import CODE_TTL_MINUTES, Settings
 from stallbook.gateways import DELIVERY_TIMEOUT_SECONDS, DeliveryError
+from stallbook.gateways.executor import run_delivery
 
 DEFAULT_PORTS = {"starttls": 587, "tls": 465, "none": 25}
 
@@ -28,7 +28,7 @@ class SmtpEmailSender:
 
     async def send_code(self, email_address: str, code: str, /) -> None:
         try:
-            await asyncio.to_thread(self._send_message, email_address, code)
+            await run_delivery(lambda: self._send_message(email_address, code))
         except smtplib.SMTPResponseException as error:
             # The reply's text is left out, because a server can quote the message in it.
             raise DeliveryError(f"SMTP server replied with status={error.smtp_code}") from error
