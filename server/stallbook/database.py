@@ -7,10 +7,19 @@ from sqlalchemy import URL, NullPool, exc, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 CONNECT_TIMEOUT_SECONDS = 5
+SESSION_SETTINGS = {
+    "timezone": "UTC",
+    # Keeps the writers of one blocked business from occupying the pool indefinitely.
+    "lock_timeout": "10s",
+    # With these, PostgreSQL ends the session of an unreachable host and releases its locks.
+    "tcp_keepalives_idle": "10s",
+    "tcp_keepalives_interval": "5s",
+    "tcp_keepalives_count": "3",
+    "tcp_user_timeout": "20s",
+}
 CONNECT_ARGUMENTS = {
     "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-    # lock_timeout keeps the writers of one blocked business from occupying the pool indefinitely.
-    "options": "-c timezone=UTC -c lock_timeout=10s",
+    "options": " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items()),
     # Without these, the kernel takes from 15 minutes to 2 hours to notice an unreachable host.
     "keepalives_idle": 10,
     "keepalives_interval": 5,
