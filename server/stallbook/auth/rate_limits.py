@@ -2,6 +2,7 @@
 
 import math
 from datetime import datetime, timedelta
+from ipaddress import AddressValueError, IPv6Address, IPv6Network
 
 from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.dialects.postgresql import insert
@@ -14,6 +15,16 @@ from stallbook.models import sign_in_attempts, sign_in_codes
 MAX_FAILURE_COUNT = 5
 COOLDOWN = timedelta(minutes=15)
 SEND_WINDOW = timedelta(hours=1)
+IPV6_PREFIX_LENGTH = 64
+
+
+def normalize_client_address(host: str) -> str:
+    """Reduce an IPv6 address to its network, in which one subscriber can use any address."""
+    try:
+        address = IPv6Address(host)
+    except AddressValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), IPV6_PREFIX_LENGTH), strict=False))
 
 
 async def check_cooldown(connection: AsyncConnection, contact: str, now: datetime) -> None:

@@ -1,6 +1,7 @@
 from fastapi import APIRouter, Request
 
 from stallbook.auth import codes, sessions
+from stallbook.auth.rate_limits import normalize_client_address
 from stallbook.auth.schemas import (
     AuthSession,
     CodeRequest,
@@ -21,7 +22,8 @@ async def request_code(
     settings: SettingsDep,
     gateways: GatewaysDep,
 ) -> None:
-    client_address = http_request.client.host if http_request.client else "unknown"
+    host = http_request.client.host if http_request.client else "unknown"
+    client_address = normalize_client_address(host)
     await codes.request_code(engine, settings, gateways, request.contact, client_address)
 
 

@@ -1,6 +1,9 @@
 from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
 
+import pytest
+
+from stallbook.auth.rate_limits import normalize_client_address
 from tests.api_client import get_refusal
 
 
@@ -47,6 +50,18 @@ def test_address_gets_sixty_codes_per_hour(auth):
     )
 
     assert statuses == {204: 60, 429: 5}
+
+
+@pytest.mark.parametrize(
+    ("host", "expected"),
+    [
+        ("2001:db8:0:1:aaaa:bbbb:cccc:dddd", "2001:db8:0:1::/64"),
+        ("::ffff:192.0.2.7", "192.0.2.7"),
+        ("192.0.2.7", "192.0.2.7"),
+    ],
+)
+def test_client_address_is_an_ipv4_address_or_an_ipv6_network(host, expected):
+    assert normalize_client_address(host) == expected
 
 
 def test_limits_are_shared_between_servers(auth, create_http_client):
