@@ -2,6 +2,7 @@
 
 import re
 import sys
+from ipaddress import ip_address
 from typing import Annotated, Literal, Self, TypeVar
 
 from pydantic import (
@@ -37,6 +38,19 @@ def validate_jwt_secret(secret: SecretStr) -> SecretStr:
     return secret
 
 
+def validate_webhook_url(url: HttpUrl) -> HttpUrl:
+    if url.scheme != "https" and not _is_loopback_host(url.host or ""):
+        raise ValueError("must use https unless its host is a loopback address")
+    return url
+
+
+def _is_loopback_host(host: str) -> bool:
+    try:
+        return ip_address(host.strip("[]")).is_loopback
+    except ValueError:
+        return host == "localhost"
+
+
 class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
@@ -54,7 +68,7 @@ class Settings(DatabaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
 
-    sms_webhook_url: HttpUrl | None = None
+    sms_webhook_url: Annotated[HttpUrl, AfterValidator(validate_webhook_url)] | None = None
     sms_webhook_token: SecretStr | None = None
 
     code_resend_interval_seconds: NonNegativeInt = 60

@@ -44,3 +44,15 @@ def test_placeholder_jwt_secret_is_refused(settings, secret):
 def test_smtp_username_requires_a_password(settings):
     with pytest.raises(ValidationError, match="must be set together"):
         Settings(**settings.model_dump() | {"smtp_username": "stallbook"})
+
+
+def test_remote_http_sms_webhook_is_refused(settings):
+    with pytest.raises(ValidationError, match="must use https"):
+        Settings(**settings.model_dump() | {"sms_webhook_url": "http://example.com/sms"})
+
+
+@pytest.mark.parametrize(
+    "url", ["https://example.com/", "http://localhost/", "http://127.0.0.1/", "http://[::1]/"]
+)
+def test_https_or_loopback_sms_webhook_is_accepted(settings, url):
+    assert str(Settings(**settings.model_dump() | {"sms_webhook_url": url}).sms_webhook_url) == url
