@@ -44,6 +44,13 @@ def _get_sale_status_label(row: TableRow) -> Label:
     return labels.SALE_STATUSES[get_sale_status(row.amount, row.outstanding, voided=row.voided)]
 
 
+def _get_method_label(row: TableRow) -> Label | None:
+    """A credit note's method applies only to its excess."""
+    if row.type is RecordType.CREDIT_NOTE and row.excess_amount == 0:
+        return None
+    return labels.PAYMENT_METHODS.get(row.method)
+
+
 def _format_products(row: TableRow) -> str:
     return labels.format_sale_lines(map(SaleLine.model_validate, row.lines))
 
@@ -77,9 +84,7 @@ VOID_STATUS = ReportColumn(
 RECORD_TYPE = ReportColumn(
     Label("类型", "Type"), width=20, get_value=lambda row: labels.RECORD_TYPES[row.type]
 )
-METHOD = ReportColumn(
-    Label("方式", "Method"), width=10, get_value=lambda row: labels.PAYMENT_METHODS.get(row.method)
-)
+METHOD = ReportColumn(Label("方式", "Method"), width=10, get_value=_get_method_label)
 PRODUCTS = ReportColumn(Label("货品", "Products"), width=44, get_value=_format_products)
 TRUCKLOAD = ReportColumn(Label("车次", "Truckload"), get_value=lambda row: row.plate)
 REASON = ReportColumn(Label("原因", "Reason"), width=24, get_value=lambda row: row.reason)

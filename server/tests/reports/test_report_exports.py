@@ -164,3 +164,11 @@ def test_failed_export_leaves_no_temporary_file(api, buyer, temporary_directory,
 
     assert api.get("/reports/sales/export").status_code == 500
     assert list(temporary_directory.iterdir()) == []
+
+
+@pytest.mark.parametrize(("paid_now", "expected"), [(0, None), (10_000, "Cash")])
+def test_credit_note_has_a_method_only_with_an_excess(api, buyer, paid_now, expected):
+    sale = api.create_sale(buyer, total=10_000, paidNow=paid_now)
+    api.create_credit_note(sale, amount=2_000, method="cash")
+
+    assert export_rows(api, "corrections")[0]["Method"].value == expected
