@@ -126,22 +126,24 @@ async def write_business(caller: Caller, event_type: EventType) -> AsyncIterator
         )
         yield write
         if not write.rollback_only:
-            await _commit_write(write, event_type)
+            notification = BusinessNotification(
+                business_id=write.business_id, type=event_type, version=write.version
+            )
+            await notify_and_commit(connection, notification, write.next_receipt_no)
 
 
-async def _commit_write(write: BusinessWrite, event_type: EventType) -> None:
-    notification = BusinessNotification(
-        business_id=write.business_id, type=event_type, version=write.version
-    )
-    await write.connection.execute(
+async def notify_and_commit(
+    connection: AsyncConnection, notification: BusinessNotification, next_receipt_no: int
+) -> None:
+    await connection.execute(
         SAVE_RECEIPT_NO_AND_NOTIFY,
         {
-            "business_id": write.business_id,
-            "receipt_no": write.next_receipt_no,
+            "business_id": notification.business_id,
+            "receipt_no": next_receipt_no,
             "payload": notification.model_dump_json(),
         },
     )
-    await write.connection.commit()
+    await connection.commit()
 
 
 def _bind_caller(caller: Caller) -> dict[str, UUID]:

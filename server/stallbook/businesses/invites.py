@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
@@ -10,11 +10,11 @@ from stallbook.auth.contacts import derive_display_name
 from stallbook.auth.users import get_user
 from stallbook.businesses.schemas import Invite, InviteCreate, Member
 from stallbook.errors import NotFoundError
-from stallbook.events import NOTIFICATION_CHANNEL, BusinessNotification, EventType
+from stallbook.events import BusinessNotification, EventType
 from stallbook.idempotency import CreateResult
 from stallbook.ledger.enums import MemberStatus
 from stallbook.models import businesses, members, users
-from stallbook.transactions import LOCK_BUSINESS, Caller, write_business
+from stallbook.transactions import LOCK_BUSINESS, Caller, notify_and_commit, write_business
 
 
 async def create_invite(caller: Caller, request: InviteCreate) -> CreateResult[Member]:
@@ -78,11 +78,10 @@ async def accept_invite(engine: AsyncEngine, user_id: UUID, member_id: UUID) -> 
             .values(user_id=user_id, status=MemberStatus.ACTIVE, version=business.version)
             .returning(members)
         )
-        payload = BusinessNotification(
+        notification = BusinessNotification(
             business_id=business_id, type=EventType.MEMBER_UPDATED, version=business.version
-        ).model_dump_json()
-        await connection.execute(select(func.pg_notify(NOTIFICATION_CHANNEL, payload)))
-        await connection.commit()
+        )
+        await notify_and_commit(connection, notification, business.next_receipt_no)
         return Member.model_validate(result.one())
 
 

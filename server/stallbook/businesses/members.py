@@ -1,5 +1,6 @@
 """Lists, updates and removes the members of a business."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select, update
@@ -45,6 +46,20 @@ async def remove_member(caller: Caller, member_id: UUID) -> None:
         await _ensure_active_owner(write)
 
 
+async def list_active_owner_ids(write: BusinessWrite) -> Sequence[UUID]:
+    """Return the user ids of the active Owners, oldest member first."""
+    result = await write.connection.scalars(
+        select(members.c.user_id)
+        .where(
+            members.c.business_id == write.business_id,
+            members.c.role == Role.OWNER,
+            members.c.status == MemberStatus.ACTIVE,
+        )
+        .order_by(members.c.created_at)
+    )
+    return result.all()
+
+
 async def _get_status(write: BusinessWrite, member_id: UUID) -> MemberStatus:
     status: MemberStatus | None = await write.connection.scalar(
         select(members.c.status).where(
@@ -68,16 +83,7 @@ async def _save_member(write: BusinessWrite, member_id: UUID, **values: str) -> 
 
 async def _ensure_active_owner(write: BusinessWrite) -> None:
     """Refuse a change that leaves no active Owner, and keep `owner_id` pointing at one."""
-    result = await write.connection.scalars(
-        select(members.c.user_id)
-        .where(
-            members.c.business_id == write.business_id,
-            members.c.role == Role.OWNER,
-            members.c.status == MemberStatus.ACTIVE,
-        )
-        .order_by(members.c.created_at)
-    )
-    owner_ids = result.all()
+    owner_ids = await list_active_owner_ids(write)
     if not owner_ids:
         raise LastOwnerError(f"businessId={write.business_id} must keep one active Owner")
     await write.connection.execute(

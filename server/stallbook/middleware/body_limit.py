@@ -8,10 +8,11 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from stallbook.error_handlers import build_error_response
 from stallbook.errors import PayloadTooLargeError
+from stallbook.imports.limits import MAX_FILE_BYTES
 
 MAX_JSON_BYTES = 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
-MAX_UPLOAD_BYTES = 5 * 1024 * 1024 + MULTIPART_OVERHEAD_BYTES
+MAX_UPLOAD_BYTES = MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
 UPLOAD_PATH_PREFIX = "/buyer-imports"
 
 

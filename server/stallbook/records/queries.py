@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, literal_column, select
 
+from stallbook.ledger.balances import RecordAmounts
 from stallbook.ledger.enums import RecordType
 from stallbook.ledger.sales import get_sale_status
 from stallbook.models import allocations, records
@@ -64,6 +65,18 @@ async def build_records(
     allocations_by_repayment = await _load_allocations(transaction, repayment_ids)
     receipt_nos = await _load_receipt_nos(transaction, credited_sale_ids)
     return [_convert_row(row, allocations_by_repayment, receipt_nos) for row in rows]
+
+
+def build_record_amounts(row: TableRow) -> RecordAmounts:
+    return RecordAmounts(
+        type=row.type,
+        amount=row.amount,
+        method=row.method,
+        paid_now=row.paid_now,
+        deposit_used=row.deposit_used,
+        write_off=row.write_off,
+        excess_amount=row.excess_amount,
+    )
 
 
 def _convert_row(

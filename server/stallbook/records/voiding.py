@@ -1,16 +1,15 @@
 """Voids a record by reversing its stored effects."""
 
-from dataclasses import fields
 from uuid import UUID
 
 from stallbook.buyers.accounts import BuyerAccounts
 from stallbook.events import EventType
-from stallbook.ledger.balances import RecordAmounts, calculate_balance_change
+from stallbook.ledger.balances import calculate_balance_change
 from stallbook.ledger.enums import AuditAction, RecordType
 from stallbook.models import records
 from stallbook.records.audit import insert_audit_event
 from stallbook.records.credit_notes import reverse_credit_note
-from stallbook.records.queries import load_record
+from stallbook.records.queries import build_record_amounts, load_record
 from stallbook.records.repayments import reverse_repayment
 from stallbook.records.requests import RecordVoid
 from stallbook.records.sales import reverse_sale
@@ -48,11 +47,7 @@ async def reverse_record(
             await reverse_credit_note(write, record)
     if record.buyer_id:
         account = await accounts.load_account(record.buyer_id)
-        account.reverse_change(calculate_balance_change(_get_amounts(record)))
+        account.reverse_change(calculate_balance_change(build_record_amounts(record)))
     await insert_audit_event(
         write, record.id, AuditAction.VOIDED, request.device_id, AuditDetails(reason=request.reason)
     )
-
-
-def _get_amounts(record: TableRow) -> RecordAmounts:
-    return RecordAmounts(*(getattr(record, field.name) for field in fields(RecordAmounts)))

@@ -67,9 +67,9 @@ async def _build_clerk_totals(read: BusinessRead, groups: list[RecordGroup]) -> 
 async def _load_clerk_names(read: BusinessRead) -> dict[UUID, str]:
     """Map user ids to display names, including those of removed members."""
     result = await read.connection.execute(
-        select(members.c.user_id, members.c.display_name)
-        .where(members.c.business_id == read.business_id, members.c.user_id.is_not(None))
-        .order_by(members.c.version)
+        select(members.c.user_id, members.c.display_name).where(
+            members.c.business_id == read.business_id, members.c.user_id.is_not(None)
+        )
     )
     return {row.user_id: row.display_name for row in result}
 

@@ -24,13 +24,8 @@ BATCH_ROW_COUNT = 500
 # An export holds a pooled connection until its last row, and sales need the rest of the pool.
 export_semaphore = asyncio.Semaphore(3)
 
-SELECT_CLERK_NAME = (
-    select(members.c.display_name)
-    .where(
-        members.c.business_id == records.c.business_id, members.c.user_id == records.c.created_by
-    )
-    .order_by(members.c.version.desc())
-    .limit(1)
+SELECT_CLERK_NAME = select(members.c.display_name).where(
+    members.c.business_id == records.c.business_id, members.c.user_id == records.c.created_by
 )
 
 

@@ -3,16 +3,16 @@
 from uuid import UUID
 
 from stallbook.buyers.schemas import Buyer
-from stallbook.ledger.balances import BalanceChange, RecordAmounts, calculate_balance_change
+from stallbook.ledger.balances import calculate_balance_change
 from stallbook.models import buyers, records
-from stallbook.records.queries import build_records
+from stallbook.records.queries import build_record_amounts, build_records
 from stallbook.reports.filters import SORT_COLUMNS, build_date_condition, select_records
 from stallbook.reports.requests import DateRange
 from stallbook.reports.row_limits import check_row_count
 from stallbook.reports.schemas import Statement, StatementMovement
 from stallbook.reports.sums import RecordSelection, load_record_groups
 from stallbook.reports.totals import calculate_period_totals
-from stallbook.rows import TableRow, get_row
+from stallbook.rows import get_row
 from stallbook.transactions import BusinessRead, Caller, read_business
 
 MAX_MOVEMENT_COUNT = 5_000
@@ -71,7 +71,7 @@ async def _load_movements(
     # The stored debt_after is in posting order and ignores later voids, so it cannot be used.
     running_debt, running_deposit = opening_debt, opening_deposit
     for row, record in zip(rows, await build_records(read, rows), strict=True):
-        change = _calculate_row_change(row)
+        change = calculate_balance_change(build_record_amounts(row))
         running_debt += change.debt
         running_deposit += change.deposit
         movements.append(
@@ -84,17 +84,3 @@ async def _load_movements(
             )
         )
     return movements
-
-
-def _calculate_row_change(row: TableRow) -> BalanceChange:
-    return calculate_balance_change(
-        RecordAmounts(
-            type=row.type,
-            amount=row.amount,
-            method=row.method,
-            paid_now=row.paid_now,
-            deposit_used=row.deposit_used,
-            write_off=row.write_off,
-            excess_amount=row.excess_amount,
-        )
-    )

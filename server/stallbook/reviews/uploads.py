@@ -1,16 +1,16 @@
 """Stores a rejected queue entry for the Owner's review."""
 
 import json
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
 
+from stallbook.businesses.members import list_active_owner_ids
 from stallbook.errors import ValidationFailedError
 from stallbook.events import EventType
 from stallbook.gateways import PushGateway
 from stallbook.idempotency import CreateResult
-from stallbook.ledger.enums import MemberStatus, ReviewStatus, Role
+from stallbook.ledger.enums import ReviewStatus
 from stallbook.ledger.trading_days import clamp_client_time
 from stallbook.models import buyers, members, records, review_items, settlement_lines, truckloads
 from stallbook.reviews.schemas import ReviewItemCreate, ReviewUploadResult
@@ -39,7 +39,7 @@ async def create_review_item(
             created_at=clamp_client_time(request.created_at, write.started_at),
             uploaded_by=write.user_id,
         )
-        owner_ids = await _list_owner_ids(write)
+        owner_ids = await list_active_owner_ids(write)
 
     for owner_id in owner_ids:
         await push_gateway.notify(owner_id, PUSH_MESSAGE)
@@ -73,14 +73,3 @@ async def _resolve_author_id(write: BusinessWrite, claimed_user_id: UUID | None)
         )
     )
     return claimed_user_id if member_id else write.user_id
-
-
-async def _list_owner_ids(write: BusinessWrite) -> Sequence[UUID]:
-    result = await write.connection.scalars(
-        select(members.c.user_id).where(
-            members.c.business_id == write.business_id,
-            members.c.role == Role.OWNER,
-            members.c.status == MemberStatus.ACTIVE,
-        )
-    )
-    return result.all()
