@@ -4,12 +4,9 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-import jwt
-
+from stallbook.auth.signed_tokens import decode_token, encode_token
 from stallbook.config import Settings
-from stallbook.errors import InvalidTokenError
 
-JWT_ALGORITHM = "HS256"
 ACCESS_AUDIENCE = "stallbook:access"
 
 
@@ -21,18 +18,9 @@ class AccessClaims:
 
 def encode_access_token(settings: Settings, user_id: UUID) -> str:
     expires_at = datetime.now(UTC) + timedelta(seconds=settings.access_token_ttl_seconds)
-    claims = {"sub": str(user_id), "aud": ACCESS_AUDIENCE, "exp": expires_at}
-    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+    return encode_token(settings, ACCESS_AUDIENCE, {"sub": str(user_id), "exp": expires_at})
 
 
 def decode_access_token(settings: Settings, token: str) -> AccessClaims:
-    try:
-        claims = jwt.decode(
-            token,
-            settings.jwt_secret.get_secret_value(),
-            algorithms=[JWT_ALGORITHM],
-            audience=ACCESS_AUDIENCE,
-        )
-    except jwt.InvalidTokenError as error:
-        raise InvalidTokenError("accessToken is invalid or expired") from error
+    claims = decode_token(settings, ACCESS_AUDIENCE, token)
     return AccessClaims(UUID(claims["sub"]), datetime.fromtimestamp(claims["exp"], UTC))

@@ -6,12 +6,12 @@ A refresh extends the row and returns the same token, so a lost response signs n
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
-import jwt
 from sqlalchemy import delete, insert, update
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
-from stallbook.auth.access_tokens import JWT_ALGORITHM, encode_access_token
+from stallbook.auth.access_tokens import encode_access_token
 from stallbook.auth.schemas import AuthSession, User
+from stallbook.auth.signed_tokens import decode_token, encode_token
 from stallbook.auth.users import get_or_create_user
 from stallbook.config import Settings
 from stallbook.errors import InvalidTokenError
@@ -67,22 +67,13 @@ async def sign_out(engine: AsyncEngine, settings: Settings, refresh_token: str) 
 
 
 def _build_session(settings: Settings, user: User, token_id: UUID) -> AuthSession:
-    claims = {"jti": str(token_id), "aud": REFRESH_AUDIENCE}
     return AuthSession(
         access_token=encode_access_token(settings, user.id),
-        refresh_token=jwt.encode(claims, settings.jwt_secret.get_secret_value(), JWT_ALGORITHM),
+        refresh_token=encode_token(settings, REFRESH_AUDIENCE, {"jti": str(token_id)}),
         user=user,
     )
 
 
 def _decode_token_id(settings: Settings, refresh_token: str) -> UUID:
-    try:
-        claims = jwt.decode(
-            refresh_token,
-            settings.jwt_secret.get_secret_value(),
-            algorithms=[JWT_ALGORITHM],
-            audience=REFRESH_AUDIENCE,
-        )
-    except jwt.InvalidTokenError as error:
-        raise InvalidTokenError("refreshToken is invalid") from error
+    claims = decode_token(settings, REFRESH_AUDIENCE, refresh_token)
     return UUID(claims["jti"])
