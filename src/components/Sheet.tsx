@@ -20,7 +20,7 @@ import {colors} from '../constants/colors';
 import {radii, spacing} from '../constants/spacing';
 import {useLayout} from '../hooks/useLayout';
 import {Button} from './Button';
-import {Dialog} from './Dialog';
+import {DiscardChangesDialog} from './DiscardChangesDialog';
 import {Text} from './Text';
 import {IsInSheetContext} from './TextInput';
 
@@ -78,11 +78,16 @@ export function Sheet({
   });
   useEffect(() => {
     Keyboard.dismiss();
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
       handleBackPress(),
     );
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // BottomSheetModal leaves its portal on screen if it unmounts before it starts to open.
+      modal?.dismiss();
+    };
   }, []);
 
   const sidePadding = isPhone || isFullHeight ? spacing.lg : spacing.xl;
@@ -123,17 +128,9 @@ export function Sheet({
         <IsInSheetContext value>{children}</IsInSheetContext>
       </View>
       {isConfirmingClose && (
-        <Dialog
-          title={t('common.unsavedChanges.title')}
-          closeLabel={t('common.unsavedChanges.keepEditing')}
-          actions={[
-            {
-              label: t('common.unsavedChanges.discard'),
-              variant: 'danger',
-              onPress: onClose,
-            },
-          ]}
-          onClose={() => setIsConfirmingClose(false)}
+        <DiscardChangesDialog
+          onDiscard={onClose}
+          onKeepEditing={() => setIsConfirmingClose(false)}
         />
       )}
     </View>

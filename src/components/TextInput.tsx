@@ -17,6 +17,7 @@ import {
 import {colors} from '../constants/colors';
 import {radii, sizes, spacing} from '../constants/spacing';
 import {FONT_FAMILY, MAX_FONT_SCALE, typography} from '../constants/typography';
+import {useTypedText} from '../hooks/useTypedText';
 import {Icon, type IconName} from './Icon';
 
 /** A sheet rises above the keyboard only for its own kind of input. */
@@ -41,12 +42,16 @@ export function TextInput({
   style,
   onFocus,
   onBlur,
+  value,
+  onChangeText,
   ...props
 }: TextInputProps): JSX.Element {
-  const Input = useContext(IsInSheetContext)
-    ? BottomSheetTextInput
-    : NativeTextInput;
+  const isInSheet = useContext(IsInSheetContext);
+  const Input = isInSheet ? BottomSheetTextInput : NativeTextInput;
   const [isFocused, setIsFocused] = useState(false);
+  // A sheet's portal delivers `value` one commit late. React Native would write that outdated
+  // text back on every key, which ends pinyin composition.
+  const {text, setTypedText} = useTypedText(value);
   return (
     <View
       style={[
@@ -61,6 +66,11 @@ export function TextInput({
         placeholderTextColor={colors.textMuted}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         disableFullscreenUI
+        value={isInSheet ? text : value}
+        onChangeText={typedText => {
+          setTypedText(typedText);
+          onChangeText?.(typedText);
+        }}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

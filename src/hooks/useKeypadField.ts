@@ -7,6 +7,7 @@ import {
 
 export interface KeypadField {
   text: string;
+  isDirty: boolean;
   pressKey(key: KeypadKey): void;
   /** Sets the text so that the next digit replaces it. */
   selectText(text: string): void;
@@ -33,5 +34,10 @@ export function useKeypadField(
     (text: string) => setValue({text, isSelected: true}),
     [],
   );
-  return {text: value.text, pressKey, selectText};
+  return {
+    text: value.text,
+    isDirty: value.text !== initialText,
+    pressKey,
+    selectText,
+  };
 }

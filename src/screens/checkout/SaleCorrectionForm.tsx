@@ -7,7 +7,7 @@ import type {TFunction} from 'i18next';
 import {useEffect, useState, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
-import {Dialog} from '../../components/Dialog';
+import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
 import {useDisabledReason} from '../../hooks/useDisabledReason';
 import {useLedger} from '../../hooks/useLedger';
 import type {SaleRequest} from '../../ledger/draftAmounts';
@@ -78,17 +78,9 @@ export function SaleCorrectionForm({
         }
       />
       {leaveAction && (
-        <Dialog
-          title={t('common.unsavedChanges.title')}
-          closeLabel={t('common.unsavedChanges.keepEditing')}
-          onClose={() => setLeaveAction(null)}
-          actions={[
-            {
-              label: t('common.unsavedChanges.discard'),
-              variant: 'danger',
-              onPress: () => navigation.dispatch(leaveAction),
-            },
-          ]}
+        <DiscardChangesDialog
+          onDiscard={() => navigation.dispatch(leaveAction)}
+          onKeepEditing={() => setLeaveAction(null)}
         />
       )}
     </CorrectionFormContext>

@@ -56,6 +56,7 @@ export function CashCountSheet({
           isStacked
         />
       }
+      hasUnsavedChanges={field.isDirty}
       onClose={onClose}>
       <Text variant="caption" color="textMuted">
         {t('dailySummary.cash.hint')}

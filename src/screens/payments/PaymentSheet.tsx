@@ -136,7 +136,7 @@ export function PaymentSheet({
           <BalanceBefore {...balanceBefore} isStacked={!isSideBySide} />
         }
         isLocked={confirmButton.isLoading}
-        hasUnsavedChanges={note.isDirty}
+        hasUnsavedChanges={!isLocked && (amount.isDirty || note.isDirty)}
         onClose={onClose}>
         <PaymentColumns
           isSideBySide={isSideBySide}

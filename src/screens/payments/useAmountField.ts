@@ -9,6 +9,7 @@ import {NUMBER_PATTERNS} from '../../utils/keypadInput';
 export interface AmountField {
   /** In fen; 0 while the field is empty. */
   value: number;
+  isDirty: boolean;
   setValue(fen: number): void;
   keypadProps: Pick<AmountKeypadProps, 'text' | 'error' | 'onKeyPress'>;
   validate(): boolean;
@@ -24,7 +25,7 @@ export function useAmountField(
   getError: (fen: number) => string | undefined,
 ): AmountField {
   const {t} = useTranslation();
-  const {text, pressKey, selectText} = useKeypadField(
+  const {text, isDirty, pressKey, selectText} = useKeypadField(
     formatFieldText(initialValue),
     NUMBER_PATTERNS.money,
   );
@@ -33,6 +34,7 @@ export function useAmountField(
   const error = value > 0 ? getError(value) : t('errors.amountRequired');
   return {
     value,
+    isDirty,
     setValue: fen => selectText(formatFieldText(fen)),
     keypadProps: {
       text,

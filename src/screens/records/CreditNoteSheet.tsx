@@ -143,7 +143,9 @@ export function CreditNoteSheet({
         />
       }
       isLocked={write.isPending}
-      hasUnsavedChanges={form.reason.isDirty}
+      hasUnsavedChanges={
+        !write.isLocked && (amount.isDirty || form.reason.isDirty)
+      }
       onClose={onClose}>
       <PaymentColumns isSideBySide={!isPhone} summary={summary} entry={entry} />
     </Sheet>

@@ -1,6 +1,7 @@
-import type {JSX} from 'react';
+import {useState, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dialog} from '../../components/Dialog';
+import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
 import {TextField} from '../../components/TextField';
 import {showToast} from '../../components/Toast';
 import {MAX_NOTE_LENGTH} from '../../constants/limits';
@@ -17,6 +18,7 @@ interface NoteDialogProps {
 export function NoteDialog({record, onClose}: NoteDialogProps): JSX.Element {
   const {t} = useTranslation();
   const {deviceId} = useAppServices();
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const note = useTextField(record.note ?? '', {
     maxLength: MAX_NOTE_LENGTH,
     isMultiline: true,
@@ -32,12 +34,20 @@ export function NoteDialog({record, onClose}: NoteDialogProps): JSX.Element {
       onClose();
     },
   });
+  if (isConfirmingClose) {
+    return (
+      <DiscardChangesDialog
+        onDiscard={onClose}
+        onKeepEditing={() => setIsConfirmingClose(false)}
+      />
+    );
+  }
   return (
     <Dialog
       title={t('records.fields.changeNote')}
       error={write.errorMessage}
       isLocked={write.isPending}
-      onClose={onClose}
+      onClose={note.isDirty ? () => setIsConfirmingClose(true) : onClose}
       actions={[
         {
           label: t('common.save'),
