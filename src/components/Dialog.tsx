@@ -5,6 +5,7 @@ import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../constants/colors';
 import {radii, spacing} from '../constants/spacing';
+import {useCanPresentModal} from '../hooks/useCanPresentModal';
 import {Button, type ButtonProps} from './Button';
 import {Notice} from './Notice';
 import {Text} from './Text';
@@ -35,7 +36,7 @@ export function Dialog({
   onClose,
   isLocked = false,
   children,
-}: DialogProps): JSX.Element {
+}: DialogProps): JSX.Element | null {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const margins = {
@@ -44,6 +45,10 @@ export function Dialog({
     marginBottom: insets.bottom + spacing.lg,
     marginLeft: insets.left + spacing.lg,
   };
+  const canPresent = useCanPresentModal();
+  if (!canPresent) {
+    return null;
+  }
   return (
     <Modal
       isVisible

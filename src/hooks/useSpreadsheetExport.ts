@@ -3,6 +3,8 @@ import type {AxiosProgressEvent} from 'axios';
 import {useRef, useState} from 'react';
 import type {StallbookApi} from '../api/generated';
 import {LARGE_TRANSFER_TIMEOUT_MS} from '../constants/limits';
+import {sleep} from '../utils/timers';
+import {MODAL_DISMISSAL_MS} from './useCanPresentModal';
 import {useAppServices, useBusinessServices} from './useServices';
 
 const XLSX_MIME_TYPE =
@@ -27,7 +29,7 @@ interface ExportRequest {
 export interface SpreadsheetExport {
   start(): void;
   cancel(): void;
-  isPending: boolean;
+  isDownloading: boolean;
   /** From 0 to 1; null while the server is still building the file. */
   progress: number | null;
   error: unknown;
@@ -42,16 +44,21 @@ export function useSpreadsheetExport({
   const {api} = useBusinessServices();
   const controllerRef = useRef<AbortController>(null);
   const [progress, setProgress] = useState<number | null>(null);
+  const [isSharing, setIsSharing] = useState(false);
   const {mutate, reset, isPending, error} = useMutation({
     async mutationFn() {
       controllerRef.current = new AbortController();
       setProgress(null);
+      setIsSharing(false);
       const {data} = await download(api, {
         responseType: 'arraybuffer',
         timeout: LARGE_TRANSFER_TIMEOUT_MS,
         signal: controllerRef.current.signal,
         onDownloadProgress: event => setProgress(event.progress ?? null),
       });
+      // The share sheet opens only once `ExportDialog` has been dismissed.
+      setIsSharing(true);
+      await sleep(MODAL_DISMISSAL_MS);
       await files.shareFile({
         name: `${fileName}.xlsx`,
         mimeType: XLSX_MIME_TYPE,
@@ -65,7 +72,7 @@ export function useSpreadsheetExport({
       controllerRef.current?.abort();
       reset();
     },
-    isPending,
+    isDownloading: isPending && !isSharing,
     progress,
     error,
   };

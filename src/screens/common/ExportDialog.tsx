@@ -10,7 +10,7 @@ import type {SpreadsheetExport} from '../../hooks/useSpreadsheetExport';
 export function ExportDialog({
   start,
   cancel,
-  isPending,
+  isDownloading,
   progress,
   error,
 }: SpreadsheetExport): JSX.Element | null {
@@ -26,7 +26,7 @@ export function ExportDialog({
       />
     );
   }
-  if (!isPending) {
+  if (!isDownloading) {
     return null;
   }
   const message =
