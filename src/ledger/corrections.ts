@@ -1,6 +1,7 @@
 import type {Repayment} from '../api/generated';
 import type {Correction} from '../types/corrections';
 import type {BuyerAccount, OpenSale} from '../types/ledger';
+import type {RecordInput} from '../types/queue';
 import {compareAllocationOrder} from './openSales';
 import {calculateVoidEffect} from './voidEffects';
 
@@ -26,6 +27,28 @@ export function getBuyerBeforeCorrection(
         ? restoreAllocations(buyer.openSales, record)
         : buyer.openSales.filter(sale => sale.id !== record.id),
   };
+}
+
+/** Returns the amount in fen by which `input` lowers the money received, or 0. */
+export function calculateCashToReturn(
+  correction: Correction,
+  input: RecordInput,
+): number {
+  const originalAmount =
+    correction.kind === 'edit'
+      ? calculateVoidEffect(correction.record).cashToReturn
+      : getMoneyReceived(correction.request);
+  return Math.max(0, originalAmount - getMoneyReceived(input.request));
+}
+
+function getMoneyReceived(request: RecordInput['request']): number {
+  if ('paidNow' in request) {
+    return request.paidNow;
+  }
+  if ('received' in request) {
+    return request.method === 'deposit' ? 0 : request.received;
+  }
+  return request.amount;
 }
 
 function restoreAllocations(

@@ -166,6 +166,16 @@ export function setUsesDeposit(
   editDraft(store, draft => ({...draft, usesDeposit, maxDepositUsed: null}));
 }
 
+/** Leaves the payment as it is, because the money of a corrected sale has already been received. */
+export function correctBuyer(
+  store: CheckoutStore,
+  buyerId: string | null,
+): void {
+  editDraft(store, draft =>
+    buyerId === draft.buyerId ? draft : {...draft, buyerId},
+  );
+}
+
 export function setTruckload(
   store: CheckoutStore,
   truckloadId: string | null,

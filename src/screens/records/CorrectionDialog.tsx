@@ -10,12 +10,14 @@ import {useAppServices} from '../../hooks/useServices';
 import {useTextField} from '../../hooks/useTextField';
 import {calculateCorrectionEffects} from '../../ledger/balanceEffects';
 import {findEffectBlocker} from '../../ledger/blockers';
+import {calculateCashToReturn} from '../../ledger/corrections';
 import {postCorrection} from '../../services/postCorrection';
 import type {Correction} from '../../types/corrections';
 import type {RecordInput} from '../../types/queue';
 import {formatReceiptNo} from '../../utils/recordText';
 import {BalanceEffectCard} from './BalanceEffectCard';
 import {BlockerNotice, getErrorBlocker} from './BlockerNotice';
+import {CashReturnNotice} from './CashReturnNotice';
 import {ReasonField} from './ReasonField';
 
 const REASON_KEYS = ['amount', 'details'] as const;
@@ -111,6 +113,7 @@ export function CorrectionDialog({
       {effects.map(effect => (
         <BalanceEffectCard key={effect.buyer.id} {...effect} />
       ))}
+      <CashReturnNotice fen={calculateCashToReturn(correction, input)} />
       {isEdit && (
         <ReasonField
           field={reason}

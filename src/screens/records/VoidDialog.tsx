@@ -1,7 +1,6 @@
 import {useState, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dialog} from '../../components/Dialog';
-import {Notice} from '../../components/Notice';
 import {showToast} from '../../components/Toast';
 import {MAX_NOTE_LENGTH} from '../../constants/limits';
 import {useBuyer, useLedger} from '../../hooks/useLedger';
@@ -9,13 +8,13 @@ import {useOnlineWrite} from '../../hooks/useOnlineWrite';
 import {useAppServices} from '../../hooks/useServices';
 import {useTextField} from '../../hooks/useTextField';
 import {findVoidBlocker} from '../../ledger/blockers';
-import {formatYuan} from '../../ledger/money';
 import type {RecordLink} from '../../ledger/recordLinks';
 import {calculateVoidEffect} from '../../ledger/voidEffects';
 import type {LedgerRecord} from '../../types/ledger';
 import {formatReceiptNo} from '../../utils/recordText';
 import {BalanceEffectCard} from './BalanceEffectCard';
 import {BlockerNotice, getErrorBlocker} from './BlockerNotice';
+import {CashReturnNotice} from './CashReturnNotice';
 import {ReasonField} from './ReasonField';
 
 const REASON_KEYS = ['mistake', 'duplicate', 'cancelled'] as const;
@@ -85,20 +84,7 @@ export function VoidDialog({
         },
       ]}>
       {buyer && <BalanceEffectCard buyer={buyer} {...effect} />}
-      {effect.cashToReturn !== 0 && (
-        <Notice
-          tone="warning"
-          icon="cash-refund"
-          message={t(
-            effect.cashToReturn > 0
-              ? 'records.effect.handBack'
-              : 'records.effect.takeBack',
-            {
-              amount: formatYuan(Math.abs(effect.cashToReturn)),
-            },
-          )}
-        />
-      )}
+      <CashReturnNotice fen={effect.cashToReturn} />
       <ReasonField
         field={reason}
         suggestions={REASON_KEYS.map(key => t(`records.void.reasons.${key}`))}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {useLayout} from '../../../hooks/useLayout';
 import {isOpeningDebtEdit} from '../../../ledger/saleCorrection';
-import {moveDraftToBuyer} from '../../../store/draftActions';
+import {correctBuyer} from '../../../store/saleFormActions';
 import {BuyerPickerSheet} from '../../common/BuyerPickerSheet';
 import {useCorrection, useFormStore, useSaleForm} from '../useSaleForm';
 
@@ -27,7 +27,7 @@ export function ChangeBuyerButton(): JSX.Element {
         <BuyerPickerSheet
           buyerId={buyerId}
           nullOptionTitle={allowsWalkIn ? t('terms.walkInBuyer') : undefined}
-          onSelect={nextBuyerId => moveDraftToBuyer(store, nextBuyerId)}
+          onSelect={nextBuyerId => correctBuyer(store, nextBuyerId)}
           onClose={() => setIsOpen(false)}
         />
       )}
