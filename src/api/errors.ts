@@ -36,6 +36,14 @@ export function isRefusal(error: unknown): error is ApiError {
   );
 }
 
+/** True if the request that failed with `error` may have been committed. */
+export function mayHaveCommitted(error: unknown): boolean {
+  return (
+    error instanceof ConnectionError ||
+    (error instanceof ApiError && error.status >= 500)
+  );
+}
+
 export function getRetryAfterSeconds(error: unknown): number {
   return hasErrorCode(error, 'rate_limited')
     ? Number(error.details.retryAfterSeconds ?? 0)

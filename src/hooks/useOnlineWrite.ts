@@ -1,7 +1,9 @@
 import {useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConnectionError, hasErrorCode} from '../api/errors';
+import {isRefusal, mayHaveCommitted} from '../api/errors';
 import type {StallbookApi} from '../api/generated';
+import type {TrackedWrite} from '../services/UnansweredWrites';
 import {useErrorMessage} from './useErrorMessage';
 import {useBusinessServices} from './useServices';
 
@@ -10,6 +12,8 @@ interface OnlineWriteOptions<Input, Result> {
   send(api: StallbookApi, input: Input): Promise<{data: Result}>;
   onSuccess?(result: Result): void;
   movesMoney?: boolean;
+  /** Lets `UnansweredWriteGate` settle this write if its form closes without an answer. */
+  trackedWrite?: TrackedWrite;
 }
 
 export interface OnlineWrite<Input> {
@@ -28,31 +32,41 @@ export function useOnlineWrite<Input = void, Result = unknown>({
   send,
   onSuccess,
   movesMoney = false,
+  trackedWrite,
 }: OnlineWriteOptions<Input, Result>): OnlineWrite<Input> {
   const {t} = useTranslation();
-  const {api, requestSync} = useBusinessServices();
+  const {api, requestSync, unansweredWrites} = useBusinessServices();
+  const [isOutcomeUnknown, setIsOutcomeUnknown] = useState(false);
   const {mutate, isPending, error} = useMutation({
     async mutationFn(input: Input) {
-      const {data} = await send(api, input);
+      const {data} = await (trackedWrite
+        ? unansweredWrites.trackWrite(trackedWrite, () => send(api, input))
+        : send(api, input));
       await requestSync();
       return data;
     },
-    onSuccess: result => onSuccess?.(result),
-    onError() {
+    onSuccess(result) {
+      setIsOutcomeUnknown(false);
+      onSuccess?.(result);
+    },
+    onError(failure) {
+      // Any other failure, such as a rate limit, says nothing about an earlier attempt.
+      if (isRefusal(failure)) {
+        setIsOutcomeUnknown(false);
+      } else if (movesMoney && mayHaveCommitted(failure)) {
+        setIsOutcomeUnknown(true);
+      }
       requestSync();
     },
   });
   const errorMessage = useErrorMessage(error);
-  const isOutcomeUnknown =
-    movesMoney &&
-    (error instanceof ConnectionError ||
-      hasErrorCode(error, 'database_unavailable'));
   return {
     submit: input => mutate(input),
     isPending,
     isOutcomeUnknown,
     isLocked: isPending || isOutcomeUnknown,
     error,
-    errorMessage: isOutcomeUnknown ? t('errors.outcomeUnknown') : errorMessage,
+    errorMessage:
+      error && isOutcomeUnknown ? t('errors.outcomeUnknown') : errorMessage,
   };
 }

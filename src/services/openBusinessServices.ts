@@ -3,12 +3,14 @@ import {CheckoutService} from './CheckoutService';
 import type {AppServices} from './openAppServices';
 import {openPrintService, type PrintService} from './printing/openPrintService';
 import {openSyncService, type SyncService} from './sync/openSyncService';
+import {UnansweredWrites} from './UnansweredWrites';
 
 /** Services that live while one user has one business open. */
 export interface BusinessServices extends SyncService {
   scope: StorageScope;
   printing: PrintService;
   checkout: CheckoutService;
+  unansweredWrites: UnansweredWrites;
 }
 
 /** The services stop when `signal` aborts. */
@@ -25,5 +27,6 @@ export async function openBusinessServices(
     scope,
     signal,
   });
-  return {...sync, scope, printing, checkout};
+  const unansweredWrites = new UnansweredWrites(sync.api, app.storage, scope);
+  return {...sync, scope, printing, checkout, unansweredWrites};
 }

@@ -26,5 +26,7 @@ export const storageKeys = {
   businessQueuesPrefix: (businessId: string) => `queue:${businessId}:`,
   allQueuesPrefix: 'queue:',
   buyerIdMappings: (businessId: string) => `buyerIdMappings:${businessId}`,
+  unansweredWrite: (scope: StorageScope, subject: string) =>
+    `unansweredWrite:${formatScope(scope)}:${subject}`,
   saleDrafts: (scope: StorageScope) => `saleDrafts:${formatScope(scope)}`,
 };

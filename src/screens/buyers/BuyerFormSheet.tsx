@@ -19,8 +19,11 @@ import {useTextField, validateFields} from '../../hooks/useTextField';
 import {useToday} from '../../hooks/useToday';
 import {isDuplicateBuyerName} from '../../ledger/names';
 import {generateClientId} from '../../utils/ids';
+import {UnansweredWriteGate} from '../common/UnansweredWriteGate';
 import {OpeningBalanceFields} from './OpeningBalanceFields';
 import {useOpeningBalances} from './useOpeningBalances';
+
+const WRITE_SUBJECT = 'openingBalances';
 
 interface BuyerFormSheetProps {
   /** The buyer to edit. Without one, the sheet adds a buyer. */
@@ -71,6 +74,9 @@ export function BuyerFormSheet({
   const queuedSave = useSaveOnce();
   const write = useOnlineWrite({
     movesMoney: !buyer,
+    trackedWrite: buyer
+      ? undefined
+      : {subject: WRITE_SUBJECT, rowType: 'buyer', rowId: buyerId},
     send: api =>
       buyer
         ? api.updateBuyer({path: {buyerId}, body: fields})
@@ -108,8 +114,9 @@ export function BuyerFormSheet({
         maxWidth={620}
         isLocked={write.isPending}
         hasUnsavedChanges={
-          [name, phone, note].some(field => field.isDirty) ||
-          openingBalances.requestFields !== undefined
+          !write.isLocked &&
+          ([name, phone, note].some(field => field.isDirty) ||
+            openingBalances.requestFields !== undefined)
         }
         onClose={onClose}>
         <View style={styles.fields}>
@@ -159,6 +166,12 @@ export function BuyerFormSheet({
           onPress={saveBuyer}
         />
       </Sheet>
+      {openingBalances.isOn && (
+        <UnansweredWriteGate
+          subject={WRITE_SUBJECT}
+          onClose={() => openingBalances.setIsOn(false)}
+        />
+      )}
       {isDateSheetOpen && (
         <DateSheet
           title={t('buyers.form.debtDate')}

@@ -10,6 +10,7 @@ import {useTextField} from '../../hooks/useTextField';
 import {formatYuan} from '../../ledger/money';
 import type {BuyerAccount} from '../../types/ledger';
 import {generateClientId} from '../../utils/ids';
+import {UnansweredWriteGate} from '../common/UnansweredWriteGate';
 import {
   CASH_OR_TRANSFER,
   MethodControl,
@@ -37,6 +38,7 @@ export function DepositRefundSheet({
   const note = useTextField('', {maxLength: MAX_NOTE_LENGTH});
   const write = useOnlineWrite({
     movesMoney: true,
+    trackedWrite: {subject: buyer.id, rowType: 'record', rowId: clientId},
     send: (api, amount: number) =>
       api.createDepositRefund({
         body: {
@@ -64,44 +66,46 @@ export function DepositRefundSheet({
       : undefined,
   );
   return (
-    <PaymentSheet
-      title={t('payments.refund.title')}
-      buyer={buyer}
-      balanceBefore={{
-        label: t('payments.deposit.balanceBefore'),
-        fen: balance,
-        color: 'success',
-      }}
-      balanceAfter={{
-        label: t('payments.refund.balanceAfter'),
-        fen: Math.max(0, balance - amount.value),
-      }}
-      amountLabel={t('terms.amount')}
-      amount={amount}
-      onAllPress={() => amount.setValue(balance)}
-      methodControl={
-        <MethodControl
-          methods={CASH_OR_TRANSFER}
-          value={method}
-          onChange={setMethod}
-        />
-      }
-      note={note}
-      hasPrintToggle
-      error={write.errorMessage ?? disabledReason}
-      isLocked={write.isLocked}
-      confirmButton={{
-        label: t(
-          write.isOutcomeUnknown ? 'common.retry' : 'payments.refund.confirm',
-        ),
-        isLoading: write.isPending,
-        disabled: disabledReason !== undefined && !write.isLocked,
-      }}
-      onConfirm={() => {
-        setBalanceAtSubmit(balance);
-        write.submit(amount.value);
-      }}
-      onClose={onClose}
-    />
+    <UnansweredWriteGate subject={buyer.id} onClose={onClose}>
+      <PaymentSheet
+        title={t('payments.refund.title')}
+        buyer={buyer}
+        balanceBefore={{
+          label: t('payments.deposit.balanceBefore'),
+          fen: balance,
+          color: 'success',
+        }}
+        balanceAfter={{
+          label: t('payments.refund.balanceAfter'),
+          fen: Math.max(0, balance - amount.value),
+        }}
+        amountLabel={t('terms.amount')}
+        amount={amount}
+        onAllPress={() => amount.setValue(balance)}
+        methodControl={
+          <MethodControl
+            methods={CASH_OR_TRANSFER}
+            value={method}
+            onChange={setMethod}
+          />
+        }
+        note={note}
+        hasPrintToggle
+        error={write.errorMessage ?? disabledReason}
+        isLocked={write.isLocked}
+        confirmButton={{
+          label: t(
+            write.isOutcomeUnknown ? 'common.retry' : 'payments.refund.confirm',
+          ),
+          isLoading: write.isPending,
+          disabled: disabledReason !== undefined && !write.isLocked,
+        }}
+        onConfirm={() => {
+          setBalanceAtSubmit(balance);
+          write.submit(amount.value);
+        }}
+        onClose={onClose}
+      />
+    </UnansweredWriteGate>
   );
 }

@@ -15,6 +15,7 @@ import {postCorrection} from '../../services/postCorrection';
 import type {Correction} from '../../types/corrections';
 import type {RecordInput} from '../../types/queue';
 import {formatReceiptNo} from '../../utils/recordText';
+import {UnansweredWriteGate} from '../common/UnansweredWriteGate';
 import {BalanceEffectCard} from './BalanceEffectCard';
 import {BlockerNotice, getErrorBlocker} from './BlockerNotice';
 import {CashReturnNotice} from './CashReturnNotice';
@@ -33,7 +34,24 @@ interface CorrectionDialogProps {
 }
 
 /** The last step of an edit or of accepting a review item. */
-export function CorrectionDialog({
+export function CorrectionDialog(props: CorrectionDialogProps): JSX.Element {
+  return (
+    <UnansweredWriteGate
+      subject={getSubject(props.correction)}
+      onSaved={props.onSaved}
+      onClose={props.onClose}>
+      <ConfirmationDialog {...props} />
+    </UnansweredWriteGate>
+  );
+}
+
+function getSubject(correction: Correction): string {
+  return correction.kind === 'edit'
+    ? `edit:${correction.record.id}`
+    : `review:${correction.reviewItemId}`;
+}
+
+function ConfirmationDialog({
   correction,
   input,
   notice,
@@ -54,6 +72,11 @@ export function CorrectionDialog({
   });
   const write = useOnlineWrite({
     movesMoney: true,
+    trackedWrite: {
+      subject: getSubject(correction),
+      rowType: 'record',
+      rowId: isEdit ? input.request.clientId : correction.reviewItemId,
+    },
     send: api =>
       postCorrection(api, correction, input, {deviceId, reason: reason.value}),
     onSuccess({id}) {

@@ -15,6 +15,7 @@ import {useDisabledReason} from '../../hooks/useDisabledReason';
 import {useLayout} from '../../hooks/useLayout';
 import {formatYuan} from '../../ledger/money';
 import {formatReceiptNo} from '../../utils/recordText';
+import {UnansweredWriteGate} from '../common/UnansweredWriteGate';
 import {CASH_OR_TRANSFER, MethodControl} from '../payments/MethodControl';
 import {BalanceAfter, BalanceBefore} from '../payments/PaymentBalances';
 import {PaymentColumns} from '../payments/PaymentColumns';
@@ -131,24 +132,30 @@ export function CreditNoteSheet({
   );
 
   return (
-    <Sheet
-      title={`${t('terms.recordType.credit_note')} · ${formatReceiptNo(sale)}`}
-      maxWidth={820}
-      headerAccessory={
-        <BalanceBefore
-          label={t('records.creditNote.max')}
-          fen={form.maxAmount}
-          color="text"
-          isStacked={isPhone}
+    <UnansweredWriteGate subject={sale.id} onClose={onClose}>
+      <Sheet
+        title={`${t('terms.recordType.credit_note')} · ${formatReceiptNo(sale)}`}
+        maxWidth={820}
+        headerAccessory={
+          <BalanceBefore
+            label={t('records.creditNote.max')}
+            fen={form.maxAmount}
+            color="text"
+            isStacked={isPhone}
+          />
+        }
+        isLocked={write.isPending}
+        hasUnsavedChanges={
+          !write.isLocked && (amount.isDirty || form.reason.isDirty)
+        }
+        onClose={onClose}>
+        <PaymentColumns
+          isSideBySide={!isPhone}
+          summary={summary}
+          entry={entry}
         />
-      }
-      isLocked={write.isPending}
-      hasUnsavedChanges={
-        !write.isLocked && (amount.isDirty || form.reason.isDirty)
-      }
-      onClose={onClose}>
-      <PaymentColumns isSideBySide={!isPhone} summary={summary} entry={entry} />
-    </Sheet>
+      </Sheet>
+    </UnansweredWriteGate>
   );
 }
 

@@ -57,6 +57,7 @@ export function useCreditNoteForm(
   });
   const write = useOnlineWrite({
     movesMoney: true,
+    trackedWrite: {subject: saleId, rowType: 'record', rowId: clientId},
     send: (api, amount: number) =>
       api.createCreditNote({
         body: {

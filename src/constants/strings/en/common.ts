@@ -64,6 +64,16 @@ export const common = {
     downloading: 'Downloading… {{percent}}%',
     failed: "Couldn't export",
   },
+  unansweredWrite: {
+    unknownTitle: 'Checking your last attempt',
+    unknownMessage:
+      'It got no answer and may already be saved, so it must be checked before you enter another. You can keep selling meanwhile.',
+    savedTitle: 'Your last attempt was saved',
+    savedMessage: '{{description}} is in the ledger. Do not enter it again.',
+    notSavedTitle: 'Your last attempt was not saved',
+    notSavedMessage: 'Nothing changed in the ledger. You can enter it again.',
+    acknowledge: 'Got it',
+  },
   unsavedChanges: {
     title: 'Discard what you typed?',
     keepEditing: 'Keep editing',

@@ -65,6 +65,16 @@ export const common: ChineseStrings<typeof english> = {
     downloading: '正在下载… {{percent}}%',
     failed: '导出失败',
   },
+  unansweredWrite: {
+    unknownTitle: '正在核对上一笔',
+    unknownMessage:
+      '上一笔没收到回音，可能已经保存，核对清楚才能再记。现在照常可以开单。',
+    savedTitle: '上一笔已经保存',
+    savedMessage: '{{description}} 已经入账，不用再记一遍。',
+    notSavedTitle: '上一笔没有保存',
+    notSavedMessage: '账上没有变动，可以重新记。',
+    acknowledge: '知道了',
+  },
   unsavedChanges: {
     title: '填的内容不要了？',
     keepEditing: '继续填',
