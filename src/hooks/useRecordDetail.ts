@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import type {GetRecordResponse} from '../api/generated';
 import {applyLocalRepayments} from '../ledger/localReport';
 import {listRecordLinks, type RecordLink} from '../ledger/recordLinks';
+import {isRecordInReview} from '../ledger/reviewItems';
 import type {DisplayRecord} from '../types/ledger';
 import {useHistoryQuery} from './useHistoryQuery';
 import {useLedger, useLedgerState} from './useLedger';
@@ -25,8 +26,8 @@ export function useRecordDetail(recordId: string): RecordDetail {
   const recentRecords = useLedgerState(state => state.recentRecords);
   const isInReview = useLedgerState(
     ({view, entries}) =>
-      view?.pendingReviewItems.has(recordId) ||
-      entries.some(({id, state}) => id === recordId && state === 'rejected'),
+      view !== null &&
+      isRecordInReview(recordId, view.pendingReviewItems, entries),
   );
   const localRecord = useMemo(
     () =>

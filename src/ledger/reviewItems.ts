@@ -85,3 +85,15 @@ export function countRecordsInReview(
   );
   return new Set([...buyerItems, ...buyerEntries].map(({id}) => id)).size;
 }
+
+/** True from the server's rejection of a record until the Owner's decision. */
+export function isRecordInReview(
+  recordId: string,
+  pendingReviewItems: LedgerRows['pendingReviewItems'],
+  entries: readonly QueueEntry[],
+): boolean {
+  return (
+    pendingReviewItems.has(recordId) ||
+    entries.some(({id, state}) => id === recordId && state === 'rejected')
+  );
+}

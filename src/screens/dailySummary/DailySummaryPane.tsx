@@ -6,6 +6,7 @@ import {useHistoryQuery} from '../../hooks/useHistoryQuery';
 import {useLayout} from '../../hooks/useLayout';
 import {useLedger} from '../../hooks/useLedger';
 import {useToday} from '../../hooks/useToday';
+import {buildUnsyncedWarning} from '../../services/printing/documentBlocks';
 import {QueryFallback} from '../common/QueryFallback';
 import {StaleDataBanner} from '../common/StaleDataBanner';
 import {DocumentPrintButton} from '../printing/DocumentPrintButton';
@@ -39,9 +40,10 @@ export function DailySummaryPane(): JSX.Element {
         {summary && (
           <DocumentPrintButton
             title={`${t('dailySummary.title')} ${date}`}
-            buildDocument={() =>
-              buildSummaryDocument(summary, countedCash.amount, business, t)
-            }
+            buildDocument={() => [
+              ...buildUnsyncedWarning(unsyncedCount, t),
+              ...buildSummaryDocument(summary, countedCash.amount, business, t),
+            ]}
             variant="plain"
             isIconOnly={isPhone}
           />

@@ -2,12 +2,17 @@ import {useState, type JSX, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, type ButtonProps} from '../../components/Button';
+import {Notice} from '../../components/Notice';
+import {Text} from '../../components/Text';
 import {colors} from '../../constants/colors';
 import {sizes, spacing} from '../../constants/spacing';
 import {useLayout} from '../../hooks/useLayout';
 import {useLedger} from '../../hooks/useLedger';
 import {useToday} from '../../hooks/useToday';
-import type {DocumentContext} from '../../services/printing/documentBlocks';
+import {
+  buildUnsyncedWarning,
+  type DocumentContext,
+} from '../../services/printing/documentBlocks';
 import type {ReceiptDocument} from '../../types/receipt';
 import {DocumentPrintButton} from '../printing/DocumentPrintButton';
 import {ImageShareButton} from './ImageShareButton';
@@ -21,6 +26,8 @@ interface DocumentActionsProps {
   /** Names the print job and the image file. */
   name: string;
   rowCount: number;
+  /** The number of this device's entries that the document lacks. */
+  unsyncedCount: number;
   buildDocument(context: DocumentContext): ReceiptDocument;
   /** The whole document, laid out for a narrow paper. */
   imageContent: ReactNode;
@@ -31,6 +38,7 @@ interface DocumentActionsProps {
 export function DocumentActions({
   name,
   rowCount,
+  unsyncedCount,
   buildDocument,
   imageContent,
   onShareSpreadsheet,
@@ -40,6 +48,7 @@ export function DocumentActions({
   const business = useLedger(view => view.business);
   const today = useToday();
   const [refusedFormat, setRefusedFormat] = useState<OutputFormat | null>(null);
+  const isIncomplete = unsyncedCount > 0;
   const isIconOnly = isPhone && onShareSpreadsheet !== undefined;
   const secondaryProps = {isIconOnly, style: !isIconOnly && styles.button};
   const printProps = {
@@ -63,7 +72,10 @@ export function DocumentActions({
           <DocumentPrintButton
             {...printProps}
             title={name}
-            buildDocument={() => buildDocument({business, today, t})}
+            buildDocument={() => [
+              ...buildUnsyncedWarning(unsyncedCount, t),
+              ...buildDocument({business, today, t}),
+            ]}
           />
         )}
         {onShareSpreadsheet && (
@@ -71,6 +83,7 @@ export function DocumentActions({
             {...secondaryProps}
             label={t('documents.shareSpreadsheet')}
             icon="microsoft-excel"
+            disabled={isIncomplete}
             onPress={onShareSpreadsheet}
           />
         )}
@@ -78,15 +91,27 @@ export function DocumentActions({
           <Button {...imageProps} onPress={() => setRefusedFormat('image')} />
         ) : (
           <ImageShareButton {...imageProps} fileName={name}>
+            {isIncomplete && (
+              <Notice
+                tone="warning"
+                message={t('documents.incomplete', {count: unsyncedCount})}
+                style={styles.imageWarning}
+              />
+            )}
             {imageContent}
           </ImageShareButton>
         )}
       </View>
+      {isIncomplete && onShareSpreadsheet && (
+        <Text variant="caption" color="textMuted" align="center">
+          {t('documents.spreadsheetNeedsSync')}
+        </Text>
+      )}
       {refusedFormat && (
         <RowLimitDialog
           format={refusedFormat}
           rowCount={rowCount}
-          onShareSpreadsheet={onShareSpreadsheet}
+          onShareSpreadsheet={isIncomplete ? undefined : onShareSpreadsheet}
           onClose={() => setRefusedFormat(null)}
         />
       )}
@@ -96,6 +121,7 @@ export function DocumentActions({
 
 const styles = StyleSheet.create({
   bar: {
+    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderTopWidth: 1,
@@ -109,5 +135,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.sm,
   },
+  imageWarning: {marginBottom: spacing.md},
   button: {flexGrow: 1, flexShrink: 1},
 });

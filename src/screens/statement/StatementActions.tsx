@@ -8,11 +8,15 @@ import {ExportDialog} from '../common/ExportDialog';
 import {DocumentActions} from '../documents/DocumentActions';
 import {MovementRow, StatementClosing, StatementOpening} from './StatementRows';
 
+interface StatementActionsProps {
+  statement: Statement;
+  unsyncedCount: number;
+}
+
 export function StatementActions({
   statement,
-}: {
-  statement: Statement;
-}): JSX.Element {
+  unsyncedCount,
+}: StatementActionsProps): JSX.Element {
   const {t} = useTranslation();
   const language = useLanguage();
   const {buyer, fromDate, toDate, movements} = statement;
@@ -31,6 +35,7 @@ export function StatementActions({
       <DocumentActions
         name={name}
         rowCount={movements.length}
+        unsyncedCount={unsyncedCount}
         buildDocument={context => buildStatementDocument(statement, context)}
         imageContent={<StatementImage statement={statement} />}
         onShareSpreadsheet={spreadsheetExport.start}

@@ -86,7 +86,12 @@ export function StatementScreen({
           error={error}
           onRetry={refetch}
           unsyncedCount={unsyncedCount}
-          actions={<StatementActions statement={statement} />}>
+          actions={
+            <StatementActions
+              statement={statement}
+              unsyncedCount={unsyncedCount}
+            />
+          }>
           <StatementList key={rangeLabel} statement={statement} />
         </DocumentFrame>
       ) : (

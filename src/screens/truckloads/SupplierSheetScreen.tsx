@@ -40,6 +40,7 @@ export function SupplierSheetScreen({
             <DocumentActions
               name={`${title} ${sheet.truckload.plate}`}
               rowCount={sheet.products.length + sheet.truckload.lines.length}
+              unsyncedCount={unsyncedCount}
               buildDocument={context =>
                 buildSupplierSheetDocument(sheet, context)
               }

@@ -1,4 +1,5 @@
 import type {TFunction} from 'i18next';
+import {isRecordInReview} from '../../ledger/reviewItems';
 import type {LedgerState} from '../../store/ledgerStore';
 import type {PrintContent} from '../../types/printing';
 import type {ReceiptDocument} from '../../types/receipt';
@@ -7,7 +8,7 @@ import {buildRecordReceipt} from './buildRecordReceipt';
 /** Completes a job's content with the current business details and names. */
 export function buildJobReceipt(
   content: PrintContent,
-  {view, buyerIdMappings}: LedgerState,
+  {view, entries, buyerIdMappings}: LedgerState,
   t: TFunction,
 ): ReceiptDocument {
   if (content.type === 'document') {
@@ -33,6 +34,7 @@ export function buildJobReceipt(
       buyerName: buyerName ?? '',
       clerkName: clerk?.displayName ?? '',
       isReprint,
+      isInReview: isRecordInReview(record.id, view.pendingReviewItems, entries),
     },
     t,
   );

@@ -2,7 +2,7 @@ import type {TFunction} from 'i18next';
 import type {DisplayRecord} from '../../types/ledger';
 import type {ReceiptBlock, ReceiptDocument} from '../../types/receipt';
 import {formatDateTime} from '../../utils/dates';
-import {formatReceiptNo} from '../../utils/recordText';
+import {formatReceiptNo, getRecordAmount} from '../../utils/recordText';
 import {
   buildCreditNoteBlocks,
   buildDepositBlocks,
@@ -13,27 +13,36 @@ import {
   BLANK_LINE,
   buildFooter,
   buildHeader,
+  buildTotalRow,
   DIVIDER,
   includeBlocksIf,
   type ReceiptBusiness,
 } from './receiptBlocks';
-import {buildSaleBlocks} from './saleBlocks';
+import {buildPurchaseBlocks, buildSaleBlocks} from './saleBlocks';
 
 export interface ReceiptDetails {
   business: ReceiptBusiness;
   buyerName: string;
   clerkName: string;
   isReprint: boolean;
+  /** The server rejected the record, so its calculated balances are false. */
+  isInReview?: boolean;
 }
 
 export function buildRecordReceipt(
   record: DisplayRecord,
-  {business, buyerName, clerkName, isReprint}: ReceiptDetails,
+  {
+    business,
+    buyerName,
+    clerkName,
+    isReprint,
+    isInReview = false,
+  }: ReceiptDetails,
   t: TFunction,
 ): ReceiptDocument {
   return [
     ...buildHeader(business, getReceiptTitle(record, t)),
-    ...buildMarks(record, isReprint, t),
+    ...buildMarks(record, {isReprint, isInReview}, t),
     BLANK_LINE,
     {
       type: 'row',
@@ -47,8 +56,10 @@ export function buildRecordReceipt(
       value: t('receipts.clerk', {name: clerkName}),
     },
     DIVIDER,
-    ...buildBody(record, t),
-    ...buildRemarks(record, t),
+    ...(isInReview
+      ? buildBodyWithoutBalances(record, t)
+      : buildBody(record, t)),
+    ...buildRemarks(record, isInReview, t),
     ...includeBlocksIf(
       needsSignature(record),
       BLANK_LINE,
@@ -70,7 +81,7 @@ export function getReceiptTitle(record: DisplayRecord, t: TFunction): string {
 
 function buildMarks(
   record: DisplayRecord,
-  isReprint: boolean,
+  {isReprint, isInReview}: {isReprint: boolean; isInReview: boolean},
   t: TFunction,
 ): ReceiptBlock[] {
   const mark = {type: 'text', align: 'center', emphasis: 'bold'} as const;
@@ -79,6 +90,10 @@ function buildMarks(
       ...mark,
       text: t('receipts.marks.void'),
       emphasis: 'large',
+    }),
+    ...includeBlocksIf(isInReview, {
+      ...mark,
+      text: t('receipts.marks.inReview'),
     }),
     ...includeBlocksIf(isReprint, {...mark, text: t('receipts.marks.reprint')}),
     ...includeBlocksIf(record.receiptNo === null, {
@@ -103,7 +118,20 @@ function buildBody(record: DisplayRecord, t: TFunction): ReceiptBlock[] {
   }
 }
 
-function buildRemarks(record: DisplayRecord, t: TFunction): ReceiptBlock[] {
+function buildBodyWithoutBalances(
+  record: DisplayRecord,
+  t: TFunction,
+): ReceiptBlock[] {
+  return record.type === 'sale'
+    ? buildPurchaseBlocks(record, t)
+    : [buildTotalRow(t('terms.amount'), getRecordAmount(record))];
+}
+
+function buildRemarks(
+  record: DisplayRecord,
+  isInReview: boolean,
+  t: TFunction,
+): ReceiptBlock[] {
   const remarks: string[] = [];
   if (record.note) {
     remarks.push(t('receipts.note', {note: record.note}));
@@ -111,7 +139,7 @@ function buildRemarks(record: DisplayRecord, t: TFunction): ReceiptBlock[] {
   if (record.voidReason) {
     remarks.push(t('receipts.voidReason', {reason: record.voidReason}));
   }
-  if (record.receiptNo === null) {
+  if (record.receiptNo === null && !isInReview) {
     remarks.push(t('receipts.provisionalNotice'));
   }
   return includeBlocksIf(

@@ -5,6 +5,7 @@ import {
   buildAmountRow,
   buildHeader,
   DIVIDER,
+  includeBlocksIf,
   type ReceiptBusiness,
 } from './receiptBlocks';
 
@@ -34,4 +35,20 @@ export function buildDocumentHeading(
 
 export function buildAmountRows(amounts: LabeledAmount[]): ReceiptBlock[] {
   return amounts.map(({label, fen}) => buildAmountRow(label, fen));
+}
+
+/** Heads a document from the server that lacks `unsyncedCount` entries of this device. */
+export function buildUnsyncedWarning(
+  unsyncedCount: number,
+  t: TFunction,
+): ReceiptBlock[] {
+  return includeBlocksIf(
+    unsyncedCount > 0,
+    {
+      type: 'text',
+      text: t('documents.incomplete', {count: unsyncedCount}),
+      emphasis: 'bold',
+    },
+    DIVIDER,
+  );
 }

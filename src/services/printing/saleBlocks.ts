@@ -24,6 +24,17 @@ export function buildSaleBlocks(
   if (sale.isOpening) {
     return [buildTotalRow(t('terms.openingDebt'), sale.total)];
   }
+  return [
+    ...buildPurchaseBlocks(sale, t),
+    ...includeBlocksIf(sale.buyerId !== null, ...buildBalanceBlocks(sale, t)),
+  ];
+}
+
+/** The goods, the total and the money paid, without the buyer's balances. */
+export function buildPurchaseBlocks(
+  sale: DisplaySale,
+  t: TFunction,
+): ReceiptBlock[] {
   const method = t(`terms.method.${sale.paymentMethod ?? 'cash'}`);
   return [
     ...sale.lines.flatMap(line => buildLineBlocks(line, t)),
@@ -35,7 +46,6 @@ export function buildSaleBlocks(
     DIVIDER,
     buildTotalRow(t('terms.total'), sale.total),
     ...buildOptionalRow(t('receipts.paidNow', {method}), sale.paidNow),
-    ...includeBlocksIf(sale.buyerId !== null, ...buildBalanceBlocks(sale, t)),
   ];
 }
 

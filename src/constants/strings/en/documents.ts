@@ -8,6 +8,9 @@ export const documents = {
     '{{count}} entry on this device has not synced, so it is not included yet.',
   unsynced_other:
     '{{count}} entries on this device have not synced, so they are not included yet.',
+  incomplete_one: 'Incomplete: {{count}} unsynced entry is not included.',
+  incomplete_other: 'Incomplete: {{count}} unsynced entries are not included.',
+  spreadsheetNeedsSync: 'The .xlsx can be shared once everything has synced.',
   rowLimit: {
     image: 'Too long for an image',
     print: 'Too long to print',

@@ -10,6 +10,7 @@ export const receipts = {
     reprint: '** REPRINT **',
     void: '** VOID **',
     provisional: '** PROVISIONAL **',
+    inReview: '** Needs Owner review **',
   },
   buyer: 'Buyer: {{name}}',
   clerk: 'By: {{name}}',

@@ -8,6 +8,8 @@ export const documents: ChineseStrings<typeof english> = {
   shareFailed: '没发出去，请再试一次。',
   offline: '没有网络，这些数字可能不是最新的。',
   unsynced_other: '本机还有 {{count}} 笔没同步，暂时没算在里面。',
+  incomplete_other: '数据不全：还有 {{count}} 笔未同步，没算在里面。',
+  spreadsheetNeedsSync: '同步完才能发表格。',
   rowLimit: {
     image: '太长了，一张图片放不下',
     print: '太长了，小票打不下',

@@ -14,6 +14,7 @@ export const receipts: ChineseStrings<typeof english> = {
     reprint: '** 补打 **',
     void: '** 已作废 **',
     provisional: '** 临时单号 **',
+    inReview: '** 待老板处理 **',
   },
   buyer: '客户:{{name}}',
   clerk: '开单:{{name}}',
