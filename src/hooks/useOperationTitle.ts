@@ -3,6 +3,7 @@ import {getBuyerId, getOperationName} from '../ledger/operations';
 import {parseReviewItem} from '../ledger/reviewItems';
 import type {LedgerState} from '../store/ledgerStore';
 import type {Operation} from '../types/queue';
+import {describeOperationName} from '../utils/operationText';
 import {useBuyer, useLedgerState} from './useLedger';
 
 /** A rejected buyer is not in the ledger, but its review item or queue entry has the name. */
@@ -32,5 +33,5 @@ export function useOperationTitle(operation: Operation | null): string {
   if (buyerId) {
     return buyer?.name ?? rejectedBuyerName ?? t('sync.unknownBuyer');
   }
-  return getOperationName(operation) ?? t('terms.walkInBuyer');
+  return describeOperationName(operation, t) ?? t('terms.walkInBuyer');
 }

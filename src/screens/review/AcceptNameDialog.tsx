@@ -11,16 +11,14 @@ import {MAX_NAME_LENGTH} from '../../constants/limits';
 import {useLedger} from '../../hooks/useLedger';
 import {useOnlineWrite} from '../../hooks/useOnlineWrite';
 import {useTextField} from '../../hooks/useTextField';
-import {
-  getOperationAmount,
-  getOperationName,
-  getTruckloadId,
-} from '../../ledger/operations';
+import {getOperationAmount, getTruckloadId} from '../../ledger/operations';
 import {
   buildRenamedRequest,
   type NamedOperation,
 } from '../../ledger/reviewItems';
+import {isStandardLabel} from '../../ledger/settlementLines';
 import type {SectionNavigation} from '../../navigation/types';
+import {describeOperationName} from '../../utils/operationText';
 
 interface AcceptNameDialogProps {
   operation: NamedOperation;
@@ -39,15 +37,22 @@ export function AcceptNameDialog({
   const isTruckloadOpen = useLedger(view =>
     view.openTruckloads.has(truckloadId ?? ''),
   );
-  const name = useTextField(getOperationName(operation) ?? '', {
+  const name = useTextField(describeOperationName(operation, t) ?? '', {
     maxLength: MAX_NAME_LENGTH,
     isRequired: true,
   });
+  // An unchanged standard label keeps its key, so that it is still translated.
+  const acceptedName =
+    operation.type === 'settlement_line' &&
+    isStandardLabel(operation.request.label) &&
+    !name.isDirty
+      ? operation.request.label
+      : name.value;
   const write = useOnlineWrite({
     send: api =>
       api.acceptReviewItem({
         path: {reviewItemId: operation.request.clientId},
-        body: buildRenamedRequest(operation, name.value),
+        body: buildRenamedRequest(operation, acceptedName),
       }),
     onSuccess() {
       showToast(t('review.accepted'));

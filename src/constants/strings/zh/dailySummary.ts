@@ -16,7 +16,7 @@ export const dailySummary: ChineseStrings<typeof english> = {
     depositRefunds: '退预存款',
     depositUsed: '预存抵扣',
   },
-  saleCount_other: '{{count}} 单',
+  saleCount_other: '{{count}} 笔',
   collected: {
     title: '实收',
     byClerk: '按开单人',
