@@ -4,7 +4,7 @@ import {
   NUMBER_PATTERNS,
   type KeypadKey,
 } from '../utils/keypadInput';
-import {calculateDraftTotal} from './draftAmounts';
+import {calculateDraftAmounts, calculateDraftTotal} from './draftAmounts';
 import {formatMoneyInput} from './money';
 import {findLine, updateLine} from './saleDraft';
 
@@ -43,12 +43,13 @@ export function applyKeyToDraft(
   draft: SaleDraft,
   focus: DraftFocus,
   press: KeyPress,
+  availableDeposit: number,
 ): SaleDraft {
   switch (focus.field) {
     case 'total':
       return applyKeyToTotal(draft, press);
     case 'tendered':
-      return applyKeyToTendered(draft, press);
+      return applyKeyToTendered(draft, press, availableDeposit);
     default:
       return applyKeyToLine(draft, focus.lineId, focus.field, press);
   }
@@ -73,8 +74,15 @@ function applyKeyToTotal(draft: SaleDraft, press: KeyPress): SaleDraft {
 }
 
 /** Typing an amount on a credit sale makes it a part payment in cash. */
-function applyKeyToTendered(draft: SaleDraft, press: KeyPress): SaleDraft {
-  const tenderedText = editText(draft.tenderedText ?? '', press);
+function applyKeyToTendered(
+  draft: SaleDraft,
+  press: KeyPress,
+  availableDeposit: number,
+): SaleDraft {
+  const {paidNow} = calculateDraftAmounts(draft, availableDeposit);
+  const autoFilledText =
+    press.isSelected && paidNow > 0 ? formatMoneyInput(paidNow) : '';
+  const tenderedText = editText(draft.tenderedText ?? autoFilledText, press);
   if (draft.method !== 'credit') {
     return {...draft, tenderedText};
   }

@@ -64,13 +64,18 @@ function editDraft(
   });
 }
 
-export function pressKey(store: CheckoutStore, key: KeypadKey): void {
+/** `availableDeposit` determines the auto-filled paid now, from which Backspace starts. */
+export function pressKey(
+  store: CheckoutStore,
+  key: KeypadKey,
+  availableDeposit = 0,
+): void {
   applyInput(store, state => {
     const {draft, focus, isSelected} = state;
     return {
       ...buildDraftChanges(
         state,
-        applyKeyToDraft(draft, focus, {key, isSelected}),
+        applyKeyToDraft(draft, focus, {key, isSelected}, availableDeposit),
       ),
       isSelected: false,
     };
