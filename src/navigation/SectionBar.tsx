@@ -1,6 +1,6 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
-import type {JSX} from 'react';
+import {useEffect, useState, type JSX} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../components/Avatar';
 import {Logo} from '../components/Logo';
@@ -11,6 +11,9 @@ import {useLayout} from '../hooks/useLayout';
 import {useCurrentMember, useLedger} from '../hooks/useLedger';
 import {SectionBarItem} from './SectionBarItem';
 import type {SectionTabsParamList} from './types';
+
+/** The tabs reappear where Save was, so they ignore a late second tap for this long. */
+const TAP_GUARD_MS = 600;
 
 export function renderSectionBar(props: BottomTabBarProps): JSX.Element {
   return <SectionBar {...props} />;
@@ -25,6 +28,23 @@ function SectionBar({
   const {isLandscape, isPhone} = useLayout();
   const member = useCurrentMember();
   const reviewCount = useLedger(view => view.pendingReviewItems.size);
+
+  const selectedRoute = state.routes[state.index];
+  const screenName =
+    selectedRoute && getFocusedRouteNameFromRoute(selectedRoute);
+  const isHidden =
+    isPhone && (screenName === 'SaleForm' || screenName === 'SaleCorrection');
+  const [ignoresTaps, setIgnoresTaps] = useState(false);
+  if (isHidden && !ignoresTaps) {
+    setIgnoresTaps(true);
+  }
+  useEffect(() => {
+    if (isHidden || !ignoresTaps) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setIgnoresTaps(false), TAP_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, [isHidden, ignoresTaps]);
 
   const items = state.routes.map((route, index) => (
     <SectionBarItem
@@ -71,19 +91,17 @@ function SectionBar({
     );
   }
 
-  const selectedRoute = state.routes[state.index];
-  const screenName =
-    selectedRoute && getFocusedRouteNameFromRoute(selectedRoute);
-  if (
-    isPhone &&
-    (screenName === 'SaleForm' || screenName === 'SaleCorrection')
-  ) {
+  if (isHidden) {
     return <View style={[styles.bottomInset, {height: insets.bottom}]} />;
   }
   return (
     <View
       role="tablist"
-      style={[styles.bottomBar, {paddingBottom: insets.bottom}]}>
+      style={[
+        styles.bottomBar,
+        ignoresTaps && styles.inert,
+        {paddingBottom: insets.bottom},
+      ]}>
       {items}
     </View>
   );
@@ -105,5 +123,6 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  inert: {pointerEvents: 'none'},
   bottomInset: {backgroundColor: colors.background},
 });
