@@ -109,7 +109,8 @@ async def _post_entry(write: BusinessWrite, item: ReviewItem, request: Corrected
             )
         case SaleCreate() | RepaymentCreate() | DepositCreate():
             await post_record(write, request, item.created_by, item.created_at)
-            await insert_audit_event(write, item.id, AuditAction.ACCEPTED, request.device_id)
+            # request.device_id names the author's device, not the Owner's.
+            await insert_audit_event(write, item.id, AuditAction.ACCEPTED, device_id=None)
 
 
 async def _resolve_item(
