@@ -1,7 +1,11 @@
 import axios, {getAdapter} from 'axios';
 import {randomUUID} from 'node:crypto';
+import {Agent} from 'node:http';
 import {createApi} from '../../src/api/client';
 import {API_URL} from './createConfig';
+
+// Node and uvicorn both drop an idle connection after 5 s, so reusing one can fail.
+axios.defaults.httpAgent = new Agent({keepAlive: false});
 
 const apiOptions = {baseUrl: API_URL, httpAdapter: getAdapter('http')};
 
