@@ -1,4 +1,4 @@
-import type {JSX, ReactNode} from 'react';
+import {useState, type JSX, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors} from '../constants/colors';
 import {useLayout} from '../hooks/useLayout';
@@ -11,18 +11,29 @@ interface SplitViewProps {
 /** List and detail side by side on a landscape tablet. Other layouts show the list alone. */
 export function SplitView({list, detail}: SplitViewProps): JSX.Element {
   const {isLandscape} = useLayout();
+  // Once shown, the detail stays mounted, so that rotating keeps its open forms.
+  const [isDetailMounted, setIsDetailMounted] = useState(isLandscape);
+  if (isLandscape && !isDetailMounted) {
+    setIsDetailMounted(true);
+  }
   return (
     <View style={styles.container}>
       <View style={[styles.list, isLandscape ? styles.sideList : styles.fill]}>
         {list}
       </View>
-      {isLandscape && <View style={styles.fill}>{detail}</View>}
+      {isDetailMounted && (
+        <View
+          aria-hidden={!isLandscape}
+          style={isLandscape ? styles.fill : styles.offscreen}>
+          {detail}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {flex: 1, flexDirection: 'row'},
+  container: {flex: 1, flexDirection: 'row', overflow: 'hidden'},
   list: {backgroundColor: colors.surface},
   sideList: {
     width: '32%',
@@ -32,4 +43,11 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
   },
   fill: {flex: 1},
+  // `display: 'none'` would also dismiss the native modal of an open dialog.
+  offscreen: {
+    position: 'absolute',
+    left: '100%',
+    width: '100%',
+    height: '100%',
+  },
 });

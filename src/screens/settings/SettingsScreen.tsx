@@ -6,6 +6,7 @@ import {ScrollColumn} from '../../components/ScrollColumn';
 import {SplitView} from '../../components/SplitView';
 import {Strip} from '../../components/Strip';
 import {Text} from '../../components/Text';
+import {colors} from '../../constants/colors';
 import {sizes} from '../../constants/spacing';
 import {useLayout} from '../../hooks/useLayout';
 import {useBusinessServices} from '../../hooks/useServices';
@@ -23,46 +24,49 @@ export function SettingsScreen({
   const {userId} = useBusinessServices().scope;
   const [paneName, setPaneName] = useState<SettingsPaneName>('PrinterSettings');
   const {titleKey, Pane} = SETTINGS_PANES[paneName];
+  const sideList = (
+    <ScrollView contentContainerStyle={styles.sideList}>
+      <View>
+        <SettingsMenu selectedName={paneName} onSelect={setPaneName} />
+      </View>
+      <View>
+        <AccountSection userId={userId} />
+      </View>
+    </ScrollView>
+  );
+  const fullList = (
+    <View style={styles.fullList}>
+      <ScrollColumn>
+        <Card>
+          <SettingsMenu onSelect={name => navigation.navigate(name)} />
+        </Card>
+        <Card>
+          <AccountSection userId={userId} />
+        </Card>
+      </ScrollColumn>
+    </View>
+  );
   return (
     <BusinessScreen title={t('common.sections.settings')}>
-      {isLandscape ? (
-        <SplitView
-          list={
-            <ScrollView contentContainerStyle={styles.sideList}>
-              <View>
-                <SettingsMenu selectedName={paneName} onSelect={setPaneName} />
-              </View>
-              <View>
-                <AccountSection userId={userId} />
-              </View>
-            </ScrollView>
-          }
-          detail={
-            <>
-              <Strip style={styles.paneHeader}>
-                <Text role="heading" variant="title">
-                  {t(titleKey)}
-                </Text>
-              </Strip>
-              <Pane />
-            </>
-          }
-        />
-      ) : (
-        <ScrollColumn>
-          <Card>
-            <SettingsMenu onSelect={name => navigation.navigate(name)} />
-          </Card>
-          <Card>
-            <AccountSection userId={userId} />
-          </Card>
-        </ScrollColumn>
-      )}
+      <SplitView
+        list={isLandscape ? sideList : fullList}
+        detail={
+          <>
+            <Strip style={styles.paneHeader}>
+              <Text role="heading" variant="title">
+                {t(titleKey)}
+              </Text>
+            </Strip>
+            <Pane />
+          </>
+        }
+      />
     </BusinessScreen>
   );
 }
 
 const styles = StyleSheet.create({
   sideList: {flexGrow: 1, justifyContent: 'space-between'},
+  fullList: {flex: 1, backgroundColor: colors.background},
   paneHeader: {minHeight: sizes.row},
 });
