@@ -1,21 +1,19 @@
-import {useCallback, type JSX, type ReactNode} from 'react';
+import type {JSX, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../../components/EmptyState';
-import {Keypad} from '../../../components/Keypad';
 import {colors} from '../../../constants/colors';
 import {spacing} from '../../../constants/spacing';
 import {isOpeningDebtEdit} from '../../../ledger/saleCorrection';
-import {focusNextField, pressKey} from '../../../store/saleFormActions';
-import type {KeypadKey} from '../../../utils/keypadInput';
 import {useCheckoutLayout} from '../useCheckoutLayout';
-import {useCorrection, useFormStore} from '../useSaleForm';
+import {useCorrection} from '../useSaleForm';
 import {BuyerStrip} from './BuyerStrip';
 import {FormNotice} from './FormNotice';
 import {FormToolbar} from './FormToolbar';
 import {LineList} from './LineList';
 import {PhonePayment, TabletPayment} from './Payment';
 import {ProductTiles} from './ProductTiles';
+import {SaleKeypad} from './SaleKeypad';
 import {SaleTotalBar} from './SaleTotalBar';
 import {TruckloadChips, TruckloadSelect} from './TruckloadChoices';
 
@@ -30,16 +28,9 @@ export function SaleForm({notice, saveControls}: SaleFormProps): JSX.Element {
   const {t} = useTranslation();
   const {isPhone, isLandscape, isShort, paymentPaneWidth, keyHeight} =
     useCheckoutLayout();
-  const store = useFormStore();
   const isTotalOnly = isOpeningDebtEdit(useCorrection());
   const isPortraitTablet = !isPhone && !isLandscape;
   const hasTruckloadRow = !(isPhone && isShort);
-
-  const handleKeyPress = useCallback(
-    (key: KeypadKey) => pressKey(store, key),
-    [store],
-  );
-  const handleNextPress = useCallback(() => focusNextField(store), [store]);
 
   const gapStyle = isShort ? styles.smallGap : styles.gap;
   return (
@@ -85,12 +76,7 @@ export function SaleForm({notice, saveControls}: SaleFormProps): JSX.Element {
             </ScrollView>
           )}
           <View style={[gapStyle, isPortraitTablet && styles.portraitKeys]}>
-            <Keypad
-              keyHeight={keyHeight}
-              onKeyPress={handleKeyPress}
-              actionLabel={isTotalOnly ? undefined : t('checkout.next')}
-              onActionPress={handleNextPress}
-            />
+            <SaleKeypad keyHeight={keyHeight} hasNextKey={!isTotalOnly} />
             {saveControls}
           </View>
         </View>
