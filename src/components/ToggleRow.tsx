@@ -16,6 +16,8 @@ interface ToggleRowProps {
   disabled?: boolean;
   /** Shown before the switch, such as the amount that it applies. */
   accessory?: ReactNode;
+  /** What a screen reader says for `accessory`. */
+  valueText?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,6 +31,7 @@ export function ToggleRow({
   isIconOnly = false,
   disabled = false,
   accessory,
+  valueText,
   style,
 }: ToggleRowProps): JSX.Element {
   return (
@@ -36,6 +39,7 @@ export function ToggleRow({
       role="switch"
       aria-label={label}
       aria-checked={isOn}
+      accessibilityValue={{text: valueText}}
       accessibilityHint={description}
       disabled={disabled}
       onPress={() => onChange(!isOn)}

@@ -33,6 +33,9 @@ export function RoundOffRow({
       />
     );
   }
+  const writeOffText = t('payments.roundOff.amount', {
+    amount: formatYuan(writeOff),
+  });
   const isAllowed = roundOff === 'allowed';
   return (
     <ToggleRow
@@ -46,10 +49,11 @@ export function RoundOffRow({
       isOn={writeOff > 0}
       disabled={!isAllowed}
       onChange={onChange}
+      valueText={writeOff > 0 ? writeOffText : undefined}
       accessory={
         writeOff > 0 && (
           <Text variant="bodyBold" color="warning">
-            {t('payments.roundOff.amount', {amount: formatYuan(writeOff)})}
+            {writeOffText}
           </Text>
         )
       }

@@ -70,6 +70,7 @@ export function LineProductCell({
   return (
     <Touchable
       aria-label={t('checkout.lines.useNewerPrice', {price})}
+      accessibilityValue={{text: line.product}}
       onPress={() => setLinePrice(store, line.id, newerPrice)}
       style={styles.cell}>
       {details}

@@ -13,7 +13,7 @@ import {colors} from '../../../constants/colors';
 import {spacing} from '../../../constants/spacing';
 import {useLayout} from '../../../hooks/useLayout';
 import {calculateDraftAmounts} from '../../../ledger/draftAmounts';
-import {formatMoneyInput} from '../../../ledger/money';
+import {formatMoneyInput, formatYuan} from '../../../ledger/money';
 import {
   focusField,
   setMethod,
@@ -133,6 +133,9 @@ function DepositToggle(): JSX.Element {
       isOn={hasDeposit && usesDeposit}
       disabled={!hasDeposit}
       onChange={isOn => setUsesDeposit(store, isOn)}
+      valueText={
+        hasDeposit ? formatYuan(depositUsed) : t('checkout.payment.noDeposit')
+      }
       accessory={
         hasDeposit ? (
           depositUsed > 0 && (

@@ -30,8 +30,6 @@ export function SaleTotalBar({
   const isOverridden = useSaleForm(
     ({draft}) => calculateDraftAdjustment(draft) !== null,
   );
-  const isExpanded = useSaleForm(({focus}) => focus.field === 'tendered');
-  const hasNote = useSaleForm(({draft}) => draft.note !== '');
   const isCompact = isPhone || isShort;
   return (
     <TotalBar style={[styles.bar, isCompact && styles.compactBar]}>
@@ -45,37 +43,45 @@ export function SaleTotalBar({
           onPress={() => resetTotal(store)}
         />
       )}
-      {isExpandable && (
-        <Touchable
-          aria-label={t('checkout.payment.details')}
-          aria-expanded={isExpanded}
-          onPress={() =>
-            isExpanded
-              ? focusNextField(store)
-              : focusField(store, {field: 'tendered'})
-          }
-          style={styles.expander}>
-          <PaymentSummary placeholder={t('checkout.payment.details')} />
-          {hasNote && (
-            <Icon name="note-text-outline" size={18} color="onBrand" />
-          )}
-          <Icon
-            name={isExpanded ? 'chevron-down' : 'chevron-up'}
-            size={24}
-            color="onBrand"
-          />
-        </Touchable>
-      )}
+      {isExpandable && <PaymentExpander />}
       {isCompact && !isExpandable && <PaymentSummary />}
     </TotalBar>
   );
 }
 
-/** The last two steps of deposit, payment, and debt or change. The last one is emphasized. */
-function PaymentSummary({placeholder}: {placeholder?: string}): JSX.Element {
+function PaymentExpander(): JSX.Element {
+  const {t} = useTranslation();
+  const store = useFormStore();
+  const isExpanded = useSaleForm(({focus}) => focus.field === 'tendered');
+  const hasNote = useSaleForm(({draft}) => draft.note !== '');
+  const steps = usePaymentSteps();
+  return (
+    <Touchable
+      aria-label={t('checkout.payment.details')}
+      accessibilityValue={{text: steps.join(t('common.listSeparator'))}}
+      aria-expanded={isExpanded}
+      onPress={() =>
+        isExpanded
+          ? focusNextField(store)
+          : focusField(store, {field: 'tendered'})
+      }
+      style={styles.expander}>
+      <PaymentSummary placeholder={t('checkout.payment.details')} />
+      {hasNote && <Icon name="note-text-outline" size={18} color="onBrand" />}
+      <Icon
+        name={isExpanded ? 'chevron-down' : 'chevron-up'}
+        size={24}
+        color="onBrand"
+      />
+    </Touchable>
+  );
+}
+
+/** Describes the last two steps of deposit, payment, and debt or change. */
+function usePaymentSteps(): string[] {
   const {t} = useTranslation();
   const {depositUsed, paidNow, outstanding, change} = useDraftAmounts();
-  const steps = (
+  return (
     [
       {labelKey: 'depositUsed', fen: depositUsed},
       {labelKey: 'paid', fen: paidNow},
@@ -84,7 +90,15 @@ function PaymentSummary({placeholder}: {placeholder?: string}): JSX.Element {
     ] as const
   )
     .filter(({fen}) => fen > 0)
-    .slice(-2);
+    .slice(-2)
+    .map(({labelKey, fen}) =>
+      t(`checkout.payment.${labelKey}`, {amount: formatYuan(fen)}),
+    );
+}
+
+/** The last step is emphasized. */
+function PaymentSummary({placeholder}: {placeholder?: string}): JSX.Element {
+  const steps = usePaymentSteps();
   return (
     <View style={styles.summary}>
       {steps.length === 0 && (
@@ -92,15 +106,15 @@ function PaymentSummary({placeholder}: {placeholder?: string}): JSX.Element {
           {placeholder}
         </Text>
       )}
-      {steps.map(({labelKey, fen}, index) => {
+      {steps.map((step, index) => {
         const isLast = index === steps.length - 1;
         return (
           <Text
-            key={labelKey}
+            key={index}
             variant={isLast ? 'bodyBold' : 'caption'}
             color={isLast ? 'accent' : 'onBrandMuted'}
             align="right">
-            {t(`checkout.payment.${labelKey}`, {amount: formatYuan(fen)})}
+            {step}
           </Text>
         );
       })}
