@@ -23,6 +23,7 @@ interface RecordDetail {
 export function useRecordDetail(recordId: string): RecordDetail {
   const queryClient = useQueryClient();
   const pendingRecords = useLedger(view => view.pendingRecords);
+  const buyers = useLedger(view => view.buyers);
   const recentRecords = useLedgerState(state => state.recentRecords);
   const isInReview = useLedgerState(
     ({view, entries}) =>
@@ -47,15 +48,17 @@ export function useRecordDetail(recordId: string): RecordDetail {
   );
 
   const record = query.data ?? localRecord;
-  const unsyncedRecords = pendingRecords.filter(
-    ({receiptNo}) => receiptNo === null,
-  );
   const linkedRecords =
     query.data?.type === 'sale' ? query.data.linkedRecords : [];
+  // The server already links a repayment whose response was lost.
+  const unsyncedRecords = pendingRecords.filter(
+    ({id, receiptNo}) =>
+      receiptNo === null && !linkedRecords.some(link => link.id === id),
+  );
   return {
     record:
       record?.type === 'sale'
-        ? applyLocalRepayments(record, unsyncedRecords)
+        ? applyLocalRepayments(record, unsyncedRecords, buyers)
         : record,
     links: record
       ? listRecordLinks(record, linkedRecords, unsyncedRecords)

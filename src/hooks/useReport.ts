@@ -6,12 +6,9 @@ import {
 } from '@tanstack/react-query';
 import {useMemo} from 'react';
 import type {ReportPage, ReportTab} from '../api/generated';
-import {
-  addLocalRecords,
-  type Report,
-  type ReportFilters,
-} from '../ledger/localReport';
-import type {DisplayRecord, LedgerRecord} from '../types/ledger';
+import type {ReportFilters} from '../ledger/localReport';
+import {buildReport, type PagedReport} from '../ledger/pagedReport';
+import type {LedgerRecord} from '../types/ledger';
 import {loadNextPage} from './loadNextPage';
 import {useLedger, useLedgerState} from './useLedger';
 import {useBusinessServices} from './useServices';
@@ -20,7 +17,7 @@ const QUERY_KEY_PREFIX = 'report';
 // Twice a print batch, so that new sales do not push selected rows off the first page.
 const PAGE_ROW_COUNT = 100;
 
-export interface ReportQuery extends Report {
+export interface ReportQuery extends PagedReport {
   isLoading: boolean;
   error: unknown;
   hasNextPage: boolean;
@@ -34,6 +31,8 @@ export function useReport(tab: ReportTab, filters: ReportFilters): ReportQuery {
   const dayStartHour = useLedger(({business}) => business.dayStartHour);
   const pendingRecords = useLedger(view => view.pendingRecords);
   const recentRecords = useLedgerState(state => state.recentRecords);
+  const buyers = useLedger(view => view.buyers);
+  const confirmed = useLedgerState(state => state.confirmed);
   const query = useInfiniteQuery({
     queryKey: [QUERY_KEY_PREFIX, tab, filters],
     async queryFn({pageParam: cursor, signal}) {
@@ -50,22 +49,24 @@ export function useReport(tab: ReportTab, filters: ReportFilters): ReportQuery {
   });
 
   const pages = query.data?.pages;
-  const report = useMemo(() => {
-    const firstPage = pages?.[0];
-    const rows = pages?.flatMap(page => page.rows) ?? [];
-    const localRecords = firstPage
-      ? filterUnreportedRecords(
-          [...recentRecords, ...pendingRecords],
-          firstPage,
-          rows,
-        )
-      : pendingRecords;
-    return addLocalRecords(
-      {rows, totals: firstPage?.totals ?? null},
-      localRecords,
-      {tab, filters, dayStartHour},
-    );
-  }, [pages, recentRecords, pendingRecords, tab, filters, dayStartHour]);
+  const report = useMemo(
+    () =>
+      buildReport(
+        pages ?? [],
+        {recentRecords, pendingRecords, confirmed},
+        {tab, filters, dayStartHour, buyers},
+      ),
+    [
+      pages,
+      recentRecords,
+      pendingRecords,
+      confirmed,
+      tab,
+      filters,
+      dayStartHour,
+      buyers,
+    ],
+  );
 
   return {
     ...report,
@@ -84,17 +85,4 @@ export function listLoadedRecords(queryClient: QueryClient): LedgerRecord[] {
     .flatMap(([, data]) => data?.pages ?? [])
     .flatMap(page => page.rows)
     .sort((left, right) => right.version - left.version);
-}
-
-function filterUnreportedRecords(
-  records: DisplayRecord[],
-  firstPage: ReportPage,
-  rows: DisplayRecord[],
-): DisplayRecord[] {
-  const reportedIds = new Set(rows.map(row => row.id));
-  return records.filter(
-    record =>
-      !reportedIds.has(record.id) &&
-      (record.receiptNo === null || record.version > firstPage.version),
-  );
 }

@@ -1,5 +1,10 @@
 import type {GetReportData, ReportTab, ReportTotals} from '../api/generated';
-import type {DisplayRecord, DisplaySale} from '../types/ledger';
+import type {
+  DisplayRecord,
+  DisplaySale,
+  LedgerRows,
+  OpenSale,
+} from '../types/ledger';
 import {getTradingDate} from '../utils/dates';
 import {getSaleStatus} from './saleTotals';
 
@@ -12,6 +17,8 @@ export interface ReportScope {
   tab: ReportTab;
   filters: ReportFilters;
   dayStartHour: number;
+  /** From the ledger view, which applies every local record exactly once. */
+  buyers: LedgerRows['buyers'];
 }
 
 export interface Report {
@@ -36,7 +43,9 @@ export function addLocalRecords(
     .reverse();
   const rows = [...newRows, ...report.rows]
     .map(row =>
-      row.type === 'sale' ? applyCoverage(row, coverage.get(row.id)) : row,
+      row.type === 'sale'
+        ? applyCoverage(row, coverage.get(row.id), scope.buyers)
+        : row,
     )
     .filter(row => belongsToTab(row, scope.tab));
   const totals =
@@ -49,25 +58,45 @@ export function addLocalRecords(
 export function applyLocalRepayments(
   sale: DisplaySale,
   localRecords: readonly DisplayRecord[],
+  buyers: LedgerRows['buyers'],
 ): DisplaySale {
-  return applyCoverage(sale, sumAllocationsBySaleId(localRecords).get(sale.id));
+  return applyCoverage(
+    sale,
+    sumAllocationsBySaleId(localRecords).get(sale.id),
+    buyers,
+  );
 }
 
-interface Coverage {
+export interface Coverage {
+  buyerId: string;
+  saleCreatedAt: string;
   amount: number;
   writeOff: number;
 }
 
-function sumAllocationsBySaleId(
+export function sumAllocationsBySaleId(
   records: readonly DisplayRecord[],
 ): Map<string, Coverage> {
   const coverage = new Map<string, Coverage>();
   const allocations = records.flatMap(record =>
-    record.type === 'repayment' ? record.allocations : [],
+    record.type === 'repayment'
+      ? record.allocations.map(allocation => ({
+          ...allocation,
+          buyerId: record.buyerId,
+        }))
+      : [],
   );
-  for (const {saleId, amount, writeOff} of allocations) {
+  for (const {
+    saleId,
+    buyerId,
+    saleCreatedAt,
+    amount,
+    writeOff,
+  } of allocations) {
     const sum = coverage.get(saleId) ?? {amount: 0, writeOff: 0};
     coverage.set(saleId, {
+      buyerId,
+      saleCreatedAt,
       amount: sum.amount + amount,
       writeOff: sum.writeOff + writeOff,
     });
@@ -75,23 +104,35 @@ function sumAllocationsBySaleId(
   return coverage;
 }
 
+export function findOpenSale(
+  buyers: LedgerRows['buyers'],
+  buyerId: string,
+  saleId: string,
+): OpenSale | undefined {
+  return buyers.get(buyerId)?.openSales.find(({id}) => id === saleId);
+}
+
+/** `sale` already reflects a repayment whose response was lost, so `coverage` is not subtracted. */
 function applyCoverage(
   sale: DisplaySale,
   coverage: Coverage | undefined,
+  buyers: LedgerRows['buyers'],
 ): DisplaySale {
   if (!coverage) {
     return sale;
   }
-  const outstanding = Math.max(
-    0,
-    sale.outstanding - coverage.amount - coverage.writeOff,
+  const outstanding = Math.min(
+    sale.outstanding,
+    findOpenSale(buyers, coverage.buyerId, sale.id)?.outstanding ?? 0,
   );
   const status = getSaleStatus({total: sale.total, outstanding});
   return {
     ...sale,
     outstanding,
     status,
-    writeOff: sale.writeOff + coverage.writeOff,
+    writeOff:
+      sale.writeOff +
+      Math.min(coverage.writeOff, sale.outstanding - outstanding),
   };
 }
 
@@ -110,21 +151,22 @@ function belongsToTab(record: DisplayRecord, tab: ReportTab): boolean {
   }
 }
 
-function matchesFilters(
-  record: DisplayRecord,
-  {filters, dayStartHour}: ReportScope,
-): boolean {
-  const {from, to, buyer, clerk, truckload, receiptNo} = filters;
+function matchesFilters(record: DisplayRecord, scope: ReportScope): boolean {
+  const {buyer, clerk, truckload, receiptNo} = scope.filters;
   const matchesIds =
     (!buyer || record.buyerId === buyer) &&
     (!clerk || record.createdBy === clerk) &&
     (!truckload ||
       (record.type === 'sale' && record.truckloadId === truckload)) &&
     (!receiptNo || record.provisionalNo === receiptNo.trim().toUpperCase());
-  if (!matchesIds) {
-    return false;
-  }
-  const date = getTradingDate(record.createdAt, dayStartHour);
+  return matchesIds && isInDateRange(record.createdAt, scope);
+}
+
+export function isInDateRange(
+  createdAt: string,
+  {filters: {from, to}, dayStartHour}: ReportScope,
+): boolean {
+  const date = getTradingDate(createdAt, dayStartHour);
   return (!from || from <= date) && (!to || date <= to);
 }
 
@@ -152,14 +194,28 @@ const TOTALS_FIELD_BY_METHOD = {
 function getTotalsOfRecord(record: DisplayRecord): Partial<ReportTotals> {
   switch (record.type) {
     case 'sale': {
-      const {total, paidNow, depositUsed, writeOff, outstanding} = record;
-      return {
-        recordCount: 1,
+      const {
         total,
+        paidNow,
         depositUsed,
         writeOff,
+        creditedAmount,
         outstanding,
-        repaidAmount: total - paidNow - depositUsed - writeOff - outstanding,
+      } = record;
+      return {
+        recordCount: 1,
+        [record.isOpening ? 'openingAmount' : 'total']: total,
+        depositUsed,
+        creditedAmount,
+        writeOff,
+        outstanding,
+        repaidAmount:
+          total -
+          paidNow -
+          depositUsed -
+          writeOff -
+          creditedAmount -
+          outstanding,
         [TOTALS_FIELD_BY_METHOD[record.paymentMethod ?? 'cash']]: paidNow,
       };
     }

@@ -1,6 +1,7 @@
 import type {JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '../../components/Button';
+import {Notice} from '../../components/Notice';
 import {useReport} from '../../hooks/useReport';
 import type {ReportFilters} from '../../ledger/localReport';
 import {ReportList} from '../common/ReportList';
@@ -27,6 +28,14 @@ export function ReportResults({
   return (
     <>
       <TotalsPanel tab={tab} totals={report.totals} />
+      {report.omitsRepayments && (
+        <Notice
+          isBanner
+          tone="warning"
+          icon="cloud-upload-outline"
+          message={t('reports.omitsRepayments')}
+        />
+      )}
       <ReportList
         report={report}
         hasBuyer

@@ -14,6 +14,8 @@ export const reports = {
   },
   empty: 'No records in this range',
   showAllDates: 'Show all dates',
+  omitsRepayments:
+    'These totals may leave out repayments that have not synced.',
   offlineNotice:
     'Offline. Showing what is on this device. Export needs a connection.',
   filters: {

@@ -17,6 +17,7 @@ export const reports: ChineseStrings<typeof english> = {
   },
   empty: '这段时间没有记录',
   showAllDates: '看全部日期',
+  omitsRepayments: '还没同步的还款，可能没算进合计。',
   offlineNotice: '没有网络，只显示本机已有的记录，联网后才能导出。',
   filters: {
     title: '筛选',
