@@ -26,6 +26,8 @@ interface PickerSheetProps<Value> {
     value: string;
     onChangeText(text: string): void;
   };
+  /** Called near the end of the virtualized list. */
+  onEndReached?(): void;
   onSelect(value: Value): void;
   onClose(): void;
 }
@@ -36,6 +38,7 @@ export function PickerSheet<Value extends string | number | null>({
   options,
   value,
   search,
+  onEndReached,
   onSelect,
   onClose,
 }: PickerSheetProps<Value>): JSX.Element {
@@ -70,6 +73,7 @@ export function PickerSheet<Value extends string | number | null>({
       <SearchField {...search} frameStyle={styles.search} />
       <FlashList
         data={options}
+        onEndReached={onEndReached}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{disabled: true}}
         renderItem={({item}) => renderOption(item)}

@@ -1,3 +1,4 @@
+import type {Repayment} from '../api/generated';
 import {MAX_WRITE_OFF} from '../constants/limits';
 import {sumBy} from './decimal';
 
@@ -36,6 +37,22 @@ export function allocateRepayment<Sale extends {outstanding: number}>(
     allocations,
     writeOff: sumBy(allocations, allocation => allocation.writeOff),
     excessAmount: remainingAmount,
+  };
+}
+
+/** Signed changes in fen. */
+export interface BalanceChanges {
+  debtChange: number;
+  depositChange: number;
+}
+
+export function calculateRepaymentChanges(
+  {received, method}: Pick<Repayment, 'received' | 'method'>,
+  {writeOff, excessAmount}: Pick<Repayment, 'writeOff' | 'excessAmount'>,
+): BalanceChanges {
+  return {
+    debtChange: excessAmount - received - writeOff,
+    depositChange: excessAmount - (method === 'deposit' ? received : 0),
   };
 }
 

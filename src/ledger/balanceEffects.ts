@@ -1,13 +1,12 @@
 import type {Correction} from '../types/corrections';
 import type {BuyerAccount, LedgerRows} from '../types/ledger';
 import type {RecordInput} from '../types/queue';
-import {allocateRepayment} from './allocation';
+import {
+  allocateRepayment,
+  calculateRepaymentChanges,
+  type BalanceChanges,
+} from './allocation';
 import {getBuyerBeforeCorrection} from './corrections';
-
-interface BalanceChanges {
-  debtChange: number;
-  depositChange: number;
-}
 
 /** Signed changes in fen to the balances that `buyer` has now. */
 export interface BalanceEffect extends BalanceChanges {
@@ -62,16 +61,11 @@ function calculateInputChanges(
       };
     }
     case 'repayment': {
-      const {received, method, maxWriteOff = 0} = input.request;
-      const {writeOff, excessAmount} = allocateRepayment(
-        buyer.openSales,
-        received,
-        maxWriteOff,
+      const {received, maxWriteOff = 0} = input.request;
+      return calculateRepaymentChanges(
+        input.request,
+        allocateRepayment(buyer.openSales, received, maxWriteOff),
       );
-      return {
-        debtChange: excessAmount - received - writeOff,
-        depositChange: excessAmount - (method === 'deposit' ? received : 0),
-      };
     }
     case 'deposit':
       return {debtChange: 0, depositChange: input.request.amount};

@@ -31,10 +31,6 @@ export function buildPendingBuyer(
   };
 }
 
-export function isBuyerUnsynced(buyer: BuyerAccount): boolean {
-  return buyer.version === 0;
-}
-
 export function applyRecordToBuyer(
   buyer: BuyerAccount,
   record: DisplayRecord,

@@ -152,3 +152,8 @@ export function isAcknowledged(entry: QueueEntry): boolean {
 export function isUnsynced(entry: QueueEntry): boolean {
   return !isAcknowledged(entry) && entry.type !== 'print_event';
 }
+
+/** True for a row that was built from a queue entry. */
+export function isPendingRow(row: {version: number}): boolean {
+  return row.version === 0;
+}

@@ -6,19 +6,15 @@ import type {
   DisplaySale,
 } from '../types/ledger';
 import type {QueueEntryOf, RecordOperation} from '../types/queue';
-import {allocateRepayment} from './allocation';
+import {allocateRepayment, calculateRepaymentChanges} from './allocation';
+import type {BuyerBalances} from './repaymentPreview';
 import {calculateLineAmount, getSaleStatus} from './saleTotals';
 
 export type RecordEntry = QueueEntryOf<RecordOperation['type']>;
 
-type Balances = Pick<
-  BuyerAccount,
-  'debtBalance' | 'depositBalance' | 'openSales'
->;
-
 type CommonFields = Omit<DisplayRecord, 'type' | 'buyerId'>;
 
-const WALK_IN_BALANCES: Balances = {
+const WALK_IN_BALANCES: BuyerBalances = {
   debtBalance: 0,
   depositBalance: 0,
   openSales: [],
@@ -40,7 +36,7 @@ export function getDepositWithdrawal({type, request}: RecordOperation): number {
 export function buildPendingRecord(
   entry: RecordEntry,
   businessId: string,
-  buyer: Balances = WALK_IN_BALANCES,
+  buyer: BuyerBalances = WALK_IN_BALANCES,
 ): DisplayRecord {
   const common: CommonFields = {
     id: entry.id,
@@ -101,7 +97,7 @@ function buildSale(
 function buildRepayment(
   {request}: QueueEntryOf<'repayment'>,
   common: CommonFields,
-  buyer: Balances,
+  buyer: BuyerBalances,
 ): DisplayRepayment {
   const {buyerId, received, method} = request;
   const {allocations, writeOff, excessAmount} = allocateRepayment(
@@ -109,7 +105,10 @@ function buildRepayment(
     received,
     request.maxWriteOff ?? 0,
   );
-  const depositUsed = method === 'deposit' ? received : 0;
+  const {debtChange, depositChange} = calculateRepaymentChanges(request, {
+    writeOff,
+    excessAmount,
+  });
   return {
     ...common,
     type: 'repayment',
@@ -125,8 +124,8 @@ function buildRepayment(
       saleCreatedAt: sale.createdAt,
       ...amounts,
     })),
-    debtAfter: common.debtAfter - (received - excessAmount) - writeOff,
-    depositAfter: common.depositAfter - depositUsed + excessAmount,
+    debtAfter: common.debtAfter + debtChange,
+    depositAfter: common.depositAfter + depositChange,
   };
 }
 

@@ -54,8 +54,3 @@ export function addSettlementLine(
     lines: [...truckload.lines, line],
   });
 }
-
-/** True for a truckload or a settlement line that was built from a queue entry. */
-export function isPendingRow(row: {version: number}): boolean {
-  return row.version === 0;
-}

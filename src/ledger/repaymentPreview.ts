@@ -3,6 +3,7 @@ import {MAX_AMOUNT, MAX_WRITE_OFF} from '../constants/limits';
 import type {BuyerAccount, OpenSale} from '../types/ledger';
 import {
   allocateRepayment,
+  calculateRepaymentChanges,
   getRoundOffAvailability,
   type RepaymentAllocation,
   type RoundOffAvailability,
@@ -51,13 +52,15 @@ export function previewRepayment(
     received,
     isRoundOffOn && roundOff === 'allowed' ? MAX_WRITE_OFF : 0,
   );
-  const {writeOff, excessAmount} = allocation;
-  const depositUsed = method === 'deposit' ? received : 0;
+  const {debtChange, depositChange} = calculateRepaymentChanges(
+    {received, method},
+    allocation,
+  );
   return {
     ...allocation,
     roundOff,
-    debtAfter: debtBalance - (received - excessAmount) - writeOff,
-    depositAfter: depositBalance - depositUsed + excessAmount,
+    debtAfter: debtBalance + debtChange,
+    depositAfter: depositBalance + depositChange,
   };
 }
 

@@ -8,7 +8,7 @@ import {Strip} from '../../components/Strip';
 import {Text} from '../../components/Text';
 import {spacing} from '../../constants/spacing';
 import {useLayout} from '../../hooks/useLayout';
-import {isBuyerUnsynced} from '../../ledger/pendingBuyers';
+import {isPendingRow} from '../../ledger/pendingEntries';
 import type {SectionNavigation} from '../../navigation/types';
 import type {BuyerAccount} from '../../types/ledger';
 import {formatPhone} from '../../utils/text';
@@ -96,7 +96,7 @@ function BuyerIdentity({buyer}: {buyer: BuyerAccount}): JSX.Element {
             {formatPhone(buyer.phone)}
           </Text>
         )}
-        {isBuyerUnsynced(buyer) && <RecordStatusBadge status="not_synced" />}
+        {isPendingRow(buyer) && <RecordStatusBadge status="not_synced" />}
       </View>
       {buyer.note !== null && (
         <Text variant="caption" color="textMuted" numberOfLines={2}>

@@ -2,7 +2,7 @@ import {useState, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionMenu, type MenuAction} from '../../components/ActionMenu';
 import {useDisabledReason} from '../../hooks/useDisabledReason';
-import {isBuyerUnsynced} from '../../ledger/pendingBuyers';
+import {isPendingRow} from '../../ledger/pendingEntries';
 import type {BuyerAccount} from '../../types/ledger';
 import {DepositRefundSheet} from '../payments/DepositRefundSheet';
 import {BuyerFormSheet} from './BuyerFormSheet';
@@ -19,7 +19,7 @@ export function BuyerMenu({buyer, onDeleted}: BuyerMenuProps): JSX.Element {
   const [openForm, setOpenForm] = useState<'edit' | 'refund' | 'delete' | null>(
     null,
   );
-  const unsyncedReason = isBuyerUnsynced(buyer)
+  const unsyncedReason = isPendingRow(buyer)
     ? t('buyers.menu.unsynced')
     : undefined;
   const memberReason = useDisabledReason('connection') ?? unsyncedReason;

@@ -8,7 +8,7 @@ import {RecordStatusBadge} from '../../components/RecordStatusBadge';
 import {Text} from '../../components/Text';
 import {formatYuan} from '../../ledger/money';
 import {countDaysOwed, countDaysSince} from '../../ledger/debtors';
-import {isBuyerUnsynced} from '../../ledger/pendingBuyers';
+import {isPendingRow} from '../../ledger/pendingEntries';
 import type {BuyerAccount} from '../../types/ledger';
 
 interface BuyerRowProps {
@@ -60,7 +60,7 @@ export const BuyerRow = memo(function BuyerRowView({
               {t('terms.recordType.deposit')} {formatYuan(buyer.depositBalance)}
             </Text>
           )}
-          {isBuyerUnsynced(buyer) && <RecordStatusBadge status="not_synced" />}
+          {isPendingRow(buyer) && <RecordStatusBadge status="not_synced" />}
         </View>
       }
       isSelected={isSelected}

@@ -1,9 +1,7 @@
 import type {JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Buyer} from '../../api/generated';
-import {Dialog} from '../../components/Dialog';
-import {showToast} from '../../components/Toast';
-import {useOnlineWrite} from '../../hooks/useOnlineWrite';
+import {ConfirmWriteDialog} from '../common/ConfirmWriteDialog';
 
 interface DeleteBuyerDialogProps {
   buyer: Buyer;
@@ -17,28 +15,14 @@ export function DeleteBuyerDialog({
   onClose,
 }: DeleteBuyerDialogProps): JSX.Element {
   const {t} = useTranslation();
-  const write = useOnlineWrite({
-    send: api => api.deleteBuyer({path: {buyerId}}),
-    onSuccess() {
-      showToast(t('buyers.menu.deleted', {name}));
-      onClose();
-      onDeleted();
-    },
-  });
   return (
-    <Dialog
+    <ConfirmWriteDialog
       title={t('buyers.menu.deleteTitle', {name})}
       message={t('buyers.menu.deleteMessage')}
-      error={write.errorMessage}
-      isLocked={write.isPending}
-      actions={[
-        {
-          label: t('common.delete'),
-          variant: 'danger',
-          isLoading: write.isPending,
-          onPress: () => write.submit(),
-        },
-      ]}
+      confirmButton={{label: t('common.delete'), variant: 'danger'}}
+      successMessage={t('buyers.menu.deleted', {name})}
+      send={api => api.deleteBuyer({path: {buyerId}})}
+      onSuccess={onDeleted}
       onClose={onClose}
     />
   );

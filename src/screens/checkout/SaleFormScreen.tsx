@@ -1,10 +1,11 @@
 import {useEffect, type JSX} from 'react';
+import {useBuyerName} from '../../hooks/useBuyerName';
 import type {SectionScreenProps} from '../../navigation/types';
 import {BusinessScreen} from '../common/BusinessScreen';
 import {SaleForm} from './form/SaleForm';
 import {SaveControls} from './form/SaveControls';
 import {useKeepAwake} from './useKeepAwake';
-import {useBuyerName, useFormStore, useSaleForm} from './useSaleForm';
+import {useFormStore, useSaleForm} from './useSaleForm';
 
 /** The phone's form, which returns to the buyers once its draft is saved, held or cleared. */
 export function SaleFormScreen({

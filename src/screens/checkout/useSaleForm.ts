@@ -1,5 +1,4 @@
 import {createContext, useContext} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import {useBuyer} from '../../hooks/useLedger';
@@ -17,7 +16,6 @@ import type {CheckoutState, CheckoutStore} from '../../store/checkoutStore';
 import {showDraftError} from '../../store/saleFormActions';
 import type {Correction} from '../../types/corrections';
 import type {BuyerAccount} from '../../types/ledger';
-import type {SaleDraft} from '../../types/saleDraft';
 
 export interface CorrectionForm {
   store: CheckoutStore;
@@ -47,15 +45,6 @@ export function useDraftBuyer(): BuyerAccount | undefined {
   const correction = useCorrection();
   const buyer = useBuyer(useSaleForm(({draft}) => draft.buyerId));
   return buyer && getBuyerBeforeCorrection(buyer, correction);
-}
-
-export function useBuyerName(buyerId: SaleDraft['buyerId']): string {
-  const {t} = useTranslation();
-  const buyer = useBuyer(buyerId);
-  return (
-    buyer?.name ??
-    t(buyerId === null ? 'terms.walkInBuyer' : 'checkout.buyers.notChosen')
-  );
 }
 
 export function useAvailableDeposit(): number {

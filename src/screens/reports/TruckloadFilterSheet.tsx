@@ -2,10 +2,8 @@ import {useState, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Truckload} from '../../api/generated';
 import {PickerSheet, type PickerOption} from '../../components/PickerSheet';
-import {useHistoryQuery} from '../../hooks/useHistoryQuery';
-import {useLedger} from '../../hooks/useLedger';
-import {searchByName} from '../../utils/search';
 import {sanitizeText} from '../../utils/text';
+import {useTruckloadList} from '../truckloads/useTruckloadList';
 
 interface TruckloadFilterSheetProps {
   truckloadId: string | null;
@@ -22,25 +20,18 @@ export function TruckloadFilterSheet({
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
   const search = sanitizeText(searchText);
-  const openTruckloads = useLedger(view => view.openTruckloads);
-  const settledQuery = useHistoryQuery(['truckloadFilter', search], api =>
-    api.listTruckloads({
-      query: {status: 'settled', search: search || undefined},
-    }),
+  const {truckloads, isIncomplete, error, loadNextPage} = useTruckloadList({
+    status: 'all',
+    search,
+  });
+  const lacksSettled =
+    isIncomplete &&
+    (Boolean(error) || truckloads.every(({status}) => status === 'open'));
+  const statusText = t(
+    error
+      ? 'reports.filters.openTruckloadsOnly'
+      : 'reports.filters.loadingTruckloads',
   );
-  const truckloads = [
-    ...searchByName(
-      [...openTruckloads.values()],
-      search,
-      ({plate, supplier}) => `${plate} ${supplier}`,
-    ),
-    ...(settledQuery.data ?? []),
-  ];
-  const statusTexts = {
-    pending: t('reports.filters.loadingTruckloads'),
-    error: t('reports.filters.openTruckloadsOnly'),
-    success: undefined,
-  };
   const options: PickerOption<string | null>[] = truckloads.map(
     ({id, plate, supplier, arrivedOn, status}) => ({
       value: id,
@@ -48,11 +39,11 @@ export function TruckloadFilterSheet({
       subtitle: `${supplier} · ${arrivedOn} · ${t(`reports.filters.truckloadStatus.${status}`)}`,
     }),
   );
-  if (search === '' || !settledQuery.isSuccess) {
+  if (search === '' || lacksSettled) {
     options.unshift({
       value: null,
       title: t('reports.filters.allTruckloads'),
-      subtitle: statusTexts[settledQuery.status],
+      subtitle: lacksSettled ? statusText : undefined,
     });
   }
   return (
@@ -65,6 +56,7 @@ export function TruckloadFilterSheet({
         value: searchText,
         onChangeText: setSearchText,
       }}
+      onEndReached={loadNextPage}
       onSelect={selectedId =>
         onSelect(truckloads.find(({id}) => id === selectedId) ?? null)
       }

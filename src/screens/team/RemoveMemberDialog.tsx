@@ -1,9 +1,7 @@
 import type {JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Member} from '../../api/generated';
-import {Dialog} from '../../components/Dialog';
-import {showToast} from '../../components/Toast';
-import {useOnlineWrite} from '../../hooks/useOnlineWrite';
+import {ConfirmWriteDialog} from '../common/ConfirmWriteDialog';
 
 interface RemoveMemberDialogProps {
   member: Member;
@@ -20,32 +18,23 @@ export function RemoveMemberDialog({
   const {t} = useTranslation();
   const name = member.displayName;
   const status = member.status === 'invited' ? 'invited' : 'active';
-  const write = useOnlineWrite({
-    send: api =>
-      api.removeMember({
-        path: {businessId: member.businessId, memberId: member.id},
-      }),
-    onSuccess() {
-      showToast(t(`team.removal.${status}.done`, {name}));
-      onRemoved();
-    },
-  });
   return (
-    <Dialog
+    <ConfirmWriteDialog
       title={t(`team.removal.${status}.title`, {name})}
       message={t(`team.removal.${status}.message`)}
-      error={write.errorMessage}
       closeLabel={t('common.back')}
-      isLocked={write.isPending}
+      confirmButton={{
+        label: t(`team.removal.${status}.confirm`),
+        variant: 'danger',
+      }}
+      successMessage={t(`team.removal.${status}.done`, {name})}
+      send={api =>
+        api.removeMember({
+          path: {businessId: member.businessId, memberId: member.id},
+        })
+      }
+      onSuccess={onRemoved}
       onClose={onClose}
-      actions={[
-        {
-          label: t(`team.removal.${status}.confirm`),
-          variant: 'danger',
-          isLoading: write.isPending,
-          onPress: () => write.submit(),
-        },
-      ]}
     />
   );
 }

@@ -9,7 +9,7 @@ import {TotalBar} from '../../components/TotalBar';
 import {spacing} from '../../constants/spacing';
 import {useDisabledReason} from '../../hooks/useDisabledReason';
 import {formatYuan} from '../../ledger/money';
-import {ConfirmWriteDialog} from './ConfirmWriteDialog';
+import {ConfirmWriteDialog} from '../common/ConfirmWriteDialog';
 import {SettleDialog} from './SettleDialog';
 import {useIsDetailWide} from './useIsDetailWide';
 

@@ -8,7 +8,7 @@ import {DetailRow} from '../../components/DetailRow';
 import {Notice} from '../../components/Notice';
 import {formatYuan} from '../../ledger/money';
 import {calculateLinesTotal} from '../../ledger/settlementLines';
-import {ConfirmWriteDialog} from './ConfirmWriteDialog';
+import {ConfirmWriteDialog} from '../common/ConfirmWriteDialog';
 import {getSignColor} from './getSignColor';
 import {useTruckloadUnsyncedCount} from './useTruckload';
 

@@ -14,7 +14,7 @@ import {spacing} from '../../constants/spacing';
 import {useIsOwner, useMember} from '../../hooks/useLedger';
 import {formatPercent} from '../../ledger/commissionRates';
 import {formatSignedMoney} from '../../ledger/money';
-import {isPendingRow} from '../../ledger/pendingTruckloads';
+import {isPendingRow} from '../../ledger/pendingEntries';
 import type {SectionNavigation} from '../../navigation/types';
 import {formatDate, formatDateTime} from '../../utils/dates';
 import {describeLineLabel} from '../../utils/truckloadText';

@@ -12,7 +12,7 @@ import {useLayout} from '../../hooks/useLayout';
 import {formatYuan} from '../../ledger/money';
 import {calculateLinesTotal} from '../../ledger/settlementLines';
 import type {SectionNavigation} from '../../navigation/types';
-import {ConfirmWriteDialog} from './ConfirmWriteDialog';
+import {ConfirmWriteDialog} from '../common/ConfirmWriteDialog';
 import {TruckloadFormSheet} from './TruckloadFormSheet';
 import {TruckloadStatusBadge} from './TruckloadStatusBadge';
 import {useEditDisabledReason} from './useEditDisabledReason';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Truckload} from '../../api/generated';
 import {Badge} from '../../components/Badge';
 import {RecordStatusBadge} from '../../components/RecordStatusBadge';
-import {isPendingRow} from '../../ledger/pendingTruckloads';
+import {isPendingRow} from '../../ledger/pendingEntries';
 
 export function TruckloadStatusBadge({
   truckload,

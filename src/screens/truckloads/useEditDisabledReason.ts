@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {SettlementLine, Truckload} from '../../api/generated';
 import {useDisabledReason} from '../../hooks/useDisabledReason';
-import {isPendingRow} from '../../ledger/pendingTruckloads';
+import {isPendingRow} from '../../ledger/pendingEntries';
 
 /** Returns why `line`, or else `truckload` itself, cannot be edited or deleted now. */
 export function useEditDisabledReason(

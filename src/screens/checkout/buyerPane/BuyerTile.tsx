@@ -7,10 +7,11 @@ import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {colors, type ColorName} from '../../../constants/colors';
 import {radii, spacing} from '../../../constants/spacing';
+import {useBuyerName} from '../../../hooks/useBuyerName';
 import {useBuyer} from '../../../hooks/useLedger';
 import {formatYuan} from '../../../ledger/money';
 import type {BuyerAccount} from '../../../types/ledger';
-import {useBuyerName, useSaleForm} from '../useSaleForm';
+import {useSaleForm} from '../useSaleForm';
 
 interface BuyerTileProps {
   /** Null is the walk-in tile. */

@@ -7,11 +7,12 @@ import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {colors} from '../../../constants/colors';
 import {spacing} from '../../../constants/spacing';
+import {useBuyerName} from '../../../hooks/useBuyerName';
 import {useLayout} from '../../../hooks/useLayout';
 import {calculateDraftTotal} from '../../../ledger/draftAmounts';
 import {hasContent} from '../../../ledger/saleDraft';
 import {SuspendedDraftsSheet} from '../sheets/SuspendedDraftsSheet';
-import {useBuyerName, useSaleForm} from '../useSaleForm';
+import {useSaleForm} from '../useSaleForm';
 
 /** Leads to the unsaved sales. The bars sit below the tiles, so that no tile moves for them. */
 export function DraftBars({

@@ -8,16 +8,12 @@ import {Strip} from '../../../components/Strip';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {sizes, spacing} from '../../../constants/spacing';
+import {useBuyerName} from '../../../hooks/useBuyerName';
 import {formatYuan} from '../../../ledger/money';
 import type {SectionNavigation} from '../../../navigation/types';
 import type {BuyerAccount} from '../../../types/ledger';
 import {useCheckoutLayout} from '../useCheckoutLayout';
-import {
-  useBuyerName,
-  useCorrection,
-  useDraftBuyer,
-  useSaleForm,
-} from '../useSaleForm';
+import {useCorrection, useDraftBuyer, useSaleForm} from '../useSaleForm';
 import {BuyerActions} from './BuyerActions';
 import {ChangeBuyerButton} from './ChangeBuyerButton';
 

@@ -3,12 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {showToast} from '../../../components/Toast';
 import {spacing} from '../../../constants/spacing';
+import {useBuyerName} from '../../../hooks/useBuyerName';
 import {useLayout} from '../../../hooks/useLayout';
 import {useIsPrintEnabled, usePrintAfterSave} from '../../../hooks/usePrinting';
 import {useBusinessServices} from '../../../hooks/useServices';
 import {formatYuan} from '../../../ledger/money';
 import {PrintToggle} from '../../printing/PrintToggle';
-import {useBuyerName, useDraftValidation, useSaleForm} from '../useSaleForm';
+import {useDraftValidation, useSaleForm} from '../useSaleForm';
 import {SaveButton} from './SaveButton';
 
 /** The print toggle and Save. Save is disabled without a buyer, which absorbs a late second tap. */

@@ -1,6 +1,7 @@
 import type {JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dialog} from '../../../components/Dialog';
+import {useBuyerName} from '../../../hooks/useBuyerName';
 import {calculateDraftTotal} from '../../../ledger/draftAmounts';
 import {formatYuan} from '../../../ledger/money';
 import {
@@ -8,7 +9,7 @@ import {
   moveDraftToBuyer,
   suspendDraftForBuyer,
 } from '../../../store/draftActions';
-import {useBuyerName, useFormStore, useSaleForm} from '../useSaleForm';
+import {useFormStore, useSaleForm} from '../useSaleForm';
 
 interface BuyerChangeDialogProps {
   nextBuyerId: string | null;

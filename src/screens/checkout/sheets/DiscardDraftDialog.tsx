@@ -1,10 +1,10 @@
 import type {JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dialog} from '../../../components/Dialog';
+import {useBuyerName} from '../../../hooks/useBuyerName';
 import {calculateDraftTotal} from '../../../ledger/draftAmounts';
 import {formatYuan} from '../../../ledger/money';
 import type {SaleDraft} from '../../../types/saleDraft';
-import {useBuyerName} from '../useSaleForm';
 
 interface DiscardDraftDialogProps {
   draft: SaleDraft;

@@ -7,10 +7,11 @@ import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {Sheet} from '../../../components/Sheet';
 import {colors} from '../../../constants/colors';
+import {useBuyerName} from '../../../hooks/useBuyerName';
 import {calculateDraftTotal} from '../../../ledger/draftAmounts';
 import {discardSuspendedDraft, resumeDraft} from '../../../store/draftActions';
 import type {SaleDraft} from '../../../types/saleDraft';
-import {useBuyerName, useFormStore, useSaleForm} from '../useSaleForm';
+import {useFormStore, useSaleForm} from '../useSaleForm';
 import {DiscardDraftDialog} from './DiscardDraftDialog';
 
 interface SuspendedDraftsSheetProps {

@@ -8,6 +8,7 @@ import {useOnlineWrite} from '../../hooks/useOnlineWrite';
 interface ConfirmWriteDialogProps {
   title: string;
   message: string;
+  closeLabel?: string;
   /** Calls `send`, unless it has an `onPress` of its own. */
   confirmButton: ButtonProps;
   successMessage: string;
