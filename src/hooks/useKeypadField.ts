@@ -5,7 +5,7 @@ import {
   type KeypadValue,
 } from '../utils/keypadInput';
 
-export interface KeypadField {
+interface KeypadField {
   text: string;
   isDirty: boolean;
   pressKey(key: KeypadKey): void;

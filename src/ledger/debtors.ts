@@ -8,7 +8,7 @@ export type BuyerSortOrder = (typeof BUYER_SORT_ORDERS)[number];
 
 type Debtor = Pick<BuyerAccount, 'debtBalance' | 'openSales'>;
 
-export interface DebtTotals {
+interface DebtTotals {
   debtorCount: number;
   totalDebt: number;
 }

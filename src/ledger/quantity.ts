@@ -11,7 +11,7 @@ export function formatQuantity(thousandths: number): string {
 }
 
 /** Weights in thousandths. `net` is negative if the tare exceeds the gross weight. */
-export interface Weights {
+interface Weights {
   gross: number;
   tare: number;
   net: number;

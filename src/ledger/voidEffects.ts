@@ -1,7 +1,7 @@
 import type {LedgerRecord} from '../types/ledger';
 
 /** Signed changes in fen. A positive `cashToReturn` goes to the buyer, a negative one comes back. */
-export interface VoidEffect {
+interface VoidEffect {
   debtChange: number;
   depositChange: number;
   cashToReturn: number;

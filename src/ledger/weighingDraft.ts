@@ -15,7 +15,7 @@ import {calculateWeights, formatQuantity, parseQuantity} from './quantity';
 export type WeighingFocus = number | 'packageCount' | 'tare';
 
 /** The gross and tare form of one line. */
-export interface WeighingDraft {
+interface WeighingDraft {
   grossTexts: string[];
   /** If null, there is one package per weighing. */
   packageCountText: string | null;
@@ -24,8 +24,7 @@ export interface WeighingDraft {
   isSelected: boolean;
 }
 
-export type WeighingErrorCode =
-  'gross_required' | 'tare_too_large' | 'net_too_large';
+type WeighingErrorCode = 'gross_required' | 'tare_too_large' | 'net_too_large';
 
 export function createWeighingDraft(
   line: DraftLine,

@@ -12,7 +12,7 @@ import type {
 import type {BuyerIdMappings, QueueEntry} from '../types/queue';
 
 /** The persisted state of one business. `confirmed` is null before the first snapshot. */
-export interface LedgerSources {
+interface LedgerSources {
   confirmed: ConfirmedRows | null;
   entries: readonly QueueEntry[];
   buyerIdMappings: BuyerIdMappings;

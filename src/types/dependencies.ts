@@ -50,7 +50,7 @@ export interface PickedFile {
   appendTo(form: FormData, fieldName: string): void;
 }
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: string;
   bytes: ArrayBuffer;

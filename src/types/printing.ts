@@ -52,7 +52,7 @@ export type PrintErrorCode =
   | 'event_not_stored';
 
 /** Characters per line: 32 on 58 mm paper, and 48 or 42 on 80 mm. */
-export type ColumnCount = 32 | 42 | 48;
+type ColumnCount = 32 | 42 | 48;
 
 /** Belongs to the device, whichever user and business is open. */
 export interface PrintSettings {

@@ -1,4 +1,4 @@
-export type Mutex = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type Mutex = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs async tasks one at a time, in call order. */
 export function createMutex(): Mutex {

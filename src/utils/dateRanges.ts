@@ -13,7 +13,7 @@ export const DATE_PRESETS = [
   'all',
 ] as const;
 
-export type DatePreset = (typeof DATE_PRESETS)[number];
+type DatePreset = (typeof DATE_PRESETS)[number];
 
 /** Inclusive `YYYY-MM-DD` trading days. An omitted end is unbounded. */
 export interface DateRange {

@@ -34,10 +34,6 @@ export function formatDate(instant: Instant): string {
   return formatDateTime(instant).slice(0, ISO_DATE_FORMAT.length);
 }
 
-export function formatTime(instant: Instant): string {
-  return formatDateTime(instant).slice(ISO_DATE_FORMAT.length + 1);
-}
-
 /** Formats an hour of the day, 0 to 23, as "03:00". */
 export function formatHour(hour: number): string {
   return `${String(hour).padStart(2, '0')}:00`;

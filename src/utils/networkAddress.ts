@@ -3,7 +3,7 @@ const MAX_PORT = 65_535;
 const MAX_OCTET = 255;
 const IPV4_WITH_PORT = /^(\d{1,3}(?:\.\d{1,3}){3})(?::(\d{1,5}))?$/;
 
-export interface NetworkAddress {
+interface NetworkAddress {
   host: string;
   port: number;
 }

@@ -9,7 +9,7 @@ import {formatPhone} from './text';
 
 const MAX_SHOWN_LINE_COUNT = 5;
 
-export interface ReviewField {
+interface ReviewField {
   label: string;
   value: string;
 }

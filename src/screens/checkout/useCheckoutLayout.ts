@@ -6,7 +6,7 @@ const MIN_TWO_COLUMN_WIDTH = 1200;
 const MIN_TABLE_WIDTH = 520;
 const MAX_SIDE_PANE_WIDTH = 328;
 
-export interface CheckoutLayout extends Layout {
+interface CheckoutLayout extends Layout {
   buyerPaneWidth: number;
   buyerColumnCount: 1 | 2;
   paymentPaneWidth: number;

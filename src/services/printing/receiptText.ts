@@ -35,7 +35,7 @@ function convertCharacter(character: string): string {
 }
 
 /** Keeps only printable ASCII and two-byte GBK, so that user text cannot issue a printer command. */
-export function convertToPrintableText(text: string): string {
+function convertToPrintableText(text: string): string {
   return [...text]
     .map(character => convertCharacter(SUBSTITUTIONS[character] ?? character))
     .join('');
