@@ -5,6 +5,7 @@ import {
   openBuyerTab,
 } from './support/buyers';
 import {expect, test} from './support/fixtures';
+import {dropNextResponse} from './support/network';
 import {
   fillPayment,
   getRoundOffToggle,
@@ -172,14 +173,7 @@ test(
 test('Retry after a lost response refunds once', async ({app, page, owner}) => {
   await openBuyerWithBalances(app, owner, {deposit: 20_000});
   const sheet = await openRefundSheet(app);
-  await page.route(
-    '**/deposit-refunds',
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    {times: 1},
-  );
+  await dropNextResponse(page, '**/deposit-refunds');
   await app.getButton('All', sheet).click();
   await app.getButton('Confirm refund').click();
   await expect(getFigure(page, 'Deposit')).toContainText('¥0.00');
@@ -188,6 +182,26 @@ test('Retry after a lost response refunds once', async ({app, page, owner}) => {
 
   await expect(sheet).toBeHidden();
   expect(await owner.listRecords('corrections')).toHaveLength(1);
+});
+
+test('reopening a refund whose response was lost says that it was saved', async ({
+  app,
+  page,
+  owner,
+}) => {
+  await openBuyerWithBalances(app, owner, {deposit: 20_000});
+  const sheet = await openRefundSheet(app);
+  await dropNextResponse(page, '**/deposit-refunds');
+  await app.typeOnKeypad('50', sheet);
+  await app.getButton('Confirm refund').click();
+  await app.getButton('Retry', sheet).waitFor();
+  await app.getButton('Close', sheet).click();
+
+  await chooseBuyerAction(app, 'Buyer A', 'Refund deposit');
+
+  await expect(
+    await app.waitForDialog('Your last attempt was saved'),
+  ).toContainText('¥50.00');
 });
 
 test('editing a repayment moves it to another buyer', async ({

@@ -210,6 +210,38 @@ test('editing a repayment replaces it', async ({app, owner}) => {
   expect(await owner.getBuyer(buyer)).toMatchObject({debtBalance: 3_000});
 });
 
+test('editing a deposit replaces it', async ({app, page, owner}) => {
+  const buyer = await owner.createBuyer();
+  const deposit = await owner.createDeposit(buyer, {amount: 10_000});
+  await app.open(owner);
+  await openRecord(app, deposit);
+
+  await app.getButton('Edit').click();
+  await app.typeOnKeypad('70', await app.waitForDialog('Deposit'));
+  await app.getButton('Confirm deposit').click();
+  await expect(page.getByText('Hand ¥30.00 back')).toBeVisible();
+  await confirmEdit(app, deposit);
+
+  await expect(getField(app, 'Audit trail')).toContainText('Replaces No.1');
+  expect(await owner.getBuyer(buyer)).toMatchObject({depositBalance: 7_000});
+});
+
+test('a typed note survives Cancel and Keep editing', async ({app, owner}) => {
+  const sale = await owner.createSale(await owner.createBuyer(), {
+    total: 10_000,
+  });
+  await app.open(owner);
+  await openRecord(app, sale);
+  await app.getButton('Change note').click();
+  const dialog = await app.waitForDialog('Change note');
+  await dialog.getByRole('textbox').fill('Gate 3');
+
+  await app.getButton('Cancel').click();
+  await app.getButton('Keep editing').click();
+
+  await expect(dialog.getByRole('textbox')).toHaveValue('Gate 3');
+});
+
 test('the note changes in place', async ({app, owner}) => {
   const sale = await owner.createSale(await owner.createBuyer(), {
     total: 5_000,

@@ -128,6 +128,18 @@ test.describe('the statement', {tag: '@trading'}, () => {
       page.getByText('1 entry on this device has not synced'),
     ).toBeVisible();
   });
+
+  test('prints that it lacks an unsynced record', async ({app}) => {
+    await app.setNetworkMode('Airplane');
+    await app.getButton('Back').click();
+    await recordDeposit(app, {amount: '20'});
+    await app.getButton('Statement').click();
+
+    await app.getButton('Print').click();
+
+    const [printout] = await new PrinterPage(app).readPrintouts(1);
+    expect(printout).toContain('Incomplete: 1 unsynced');
+  });
 });
 
 test.describe('a statement of 5,000 movements', () => {

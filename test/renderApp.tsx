@@ -1,4 +1,9 @@
-import {configure, render, screen} from '@testing-library/react-native';
+import {
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import {
   configureReanimatedLogger,
@@ -27,6 +32,15 @@ interface RenderOptions {
   windowSize?: {width: number; height: number};
 }
 
+export function setWindowSize(size: {width: number; height: number}): void {
+  const metrics = {...size, scale: 1, fontScale: 1};
+  Dimensions.set({window: metrics, screen: metrics});
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', {name}));
+}
+
 /**
  * Mounts the real app on `device`, without waiting for its first screen. Use fake timers for a whole
  * file or not at all: `StatusBar` would pass a fake handle to `clearImmediate`, which hangs Node.
@@ -35,8 +49,7 @@ export function mountApp(
   device: TestDevice,
   windowSize = WINDOW_SIZES.landscapeTablet,
 ): void {
-  const metrics = {...windowSize, scale: 1, fontScale: 1};
-  Dimensions.set({window: metrics, screen: metrics});
+  setWindowSize(windowSize);
   render(<App dependencies={device.dependencies} />);
 }
 

@@ -1,5 +1,8 @@
 import {buildConfirmedRows} from '../../src/ledger/changeSets';
-import {getBuyerBeforeCorrection} from '../../src/ledger/corrections';
+import {
+  calculateCashToReturn,
+  getBuyerBeforeCorrection,
+} from '../../src/ledger/corrections';
 import {
   buildAllocation,
   buildChangeSet,
@@ -74,3 +77,23 @@ test('a review correction changes nothing, because its entry was never posted', 
     getBuyerBeforeCorrection(buyer, {kind: 'review', reviewItemId: 'item-1'}),
   ).toBe(buyer);
 });
+
+test.each([
+  [{paidNow: 10_000}, {paidNow: 4_000}, 6_000],
+  [{amount: 4_000}, {amount: 10_000}, 0],
+  [
+    {received: 3_000, method: 'cash'},
+    {received: 3_000, method: 'deposit'},
+    3_000,
+  ],
+])(
+  'accepting %j as %j hands back %i',
+  (request, acceptedRequest, expectedAmount) => {
+    expect(
+      calculateCashToReturn(
+        {kind: 'review', request},
+        {request: acceptedRequest},
+      ),
+    ).toBe(expectedAmount);
+  },
+);

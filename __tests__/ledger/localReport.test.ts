@@ -9,8 +9,13 @@ import {
 
 const EMPTY_REPORT = {rows: [], totals: null};
 
-function buildScope(tab, filters = {}) {
-  return {tab, filters, dayStartHour: 0};
+function buildScope(tab, filters = {}, openSales = []) {
+  return {
+    tab,
+    filters,
+    dayStartHour: 0,
+    buyers: new Map([[BUYER.id, {openSales}]]),
+  };
 }
 
 /** The first page of a report whose later pages hold 40000 more. */
@@ -69,11 +74,26 @@ test('a local repayment reduces the sale that it covers', () => {
   const {rows, totals} = addLocalRecords(
     buildFirstPage(sale),
     [repayment],
-    buildScope('sales'),
+    buildScope('sales', {}, [{id: sale.id, outstanding: 6_000}]),
   );
 
   expect(rows).toMatchObject([{outstanding: 6_000, status: 'partial'}]);
   expect(totals.outstanding).toBe(46_000);
+});
+
+test('a repayment whose response was lost is not subtracted again', () => {
+  const sale = buildSaleRow({total: 10_000, outstanding: 7_000});
+  const repayment = buildRepaymentRow({
+    allocations: [buildAllocation(sale, 3_000)],
+  });
+
+  const {rows} = addLocalRecords(
+    buildFirstPage(sale),
+    [repayment],
+    buildScope('sales', {}, [sale]),
+  );
+
+  expect(rows).toMatchObject([{outstanding: 7_000}]);
 });
 
 test('a sale that a local repayment settles leaves the unpaid tab', () => {

@@ -1,7 +1,13 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {ORPHANED_ENTRY_CODE} from '../../src/services/sync/uploadOrphanedEntries';
-import {buildBuyerOperation, buildSaleOperation} from '../../test/factories';
-import {renderApp} from '../../test/renderApp';
+import {
+  buildBuyerOperation,
+  buildDepositOperation,
+  buildSaleOperation,
+  buildSettlementLineOperation,
+  buildTruckloadOperation,
+} from '../../test/factories';
+import {pressButton, renderApp} from '../../test/renderApp';
 import {Account} from '../../test/server/Account';
 
 async function uploadItem(account, {type, request}) {
@@ -82,4 +88,69 @@ test('Accept all stops at the first refusal', async () => {
   expect(owner.readRows().listRows('records')).toMatchObject([
     {id: firstItem.id},
   ]);
+});
+
+test('a deposit is accepted through its form', async () => {
+  const owner = await Account.createOwner();
+  const item = await uploadItem(
+    owner,
+    buildDepositOperation(await owner.createBuyer()),
+  );
+  await openOwnerReview(owner);
+
+  await pressButton('Check and accept');
+  await pressButton('7');
+  await pressButton('Confirm deposit');
+  await pressButton('Post');
+
+  await screen.findByText('Nothing needs review');
+  expect(owner.readRows().listRows('records')).toMatchObject([
+    {id: item.id, amount: 700},
+  ]);
+});
+
+test('a truckload is accepted under a corrected plate', async () => {
+  const owner = await Account.createOwner();
+  const item = await uploadItem(
+    owner,
+    buildTruckloadOperation({plate: '鲁V1'}),
+  );
+  await openOwnerReview(owner);
+
+  await pressButton('Check and accept');
+  fireEvent.changeText(await screen.findByDisplayValue('鲁V1'), '鲁V12345');
+  await pressButton('Accept');
+
+  await screen.findByText('Nothing needs review');
+  expect(owner.readRows().listRows('truckloads')).toMatchObject([
+    {id: item.id, plate: '鲁V12345'},
+  ]);
+});
+
+test('a standard settlement label is translated', async () => {
+  const owner = await Account.createOwner();
+  await uploadItem(
+    owner,
+    buildSettlementLineOperation(await owner.createTruckload(), {
+      label: 'freight',
+    }),
+  );
+
+  await openOwnerReview(owner);
+
+  expect(await screen.findByText('Freight')).toBeOnTheScreen();
+  await pressButton('Check and accept');
+  expect(await screen.findByDisplayValue('Freight')).toBeOnTheScreen();
+});
+
+test('Buyer Detail says that its balances lack a record in review', async () => {
+  const owner = await Account.createOwner();
+  await uploadItem(owner, buildSaleOperation(await owner.createBuyer()));
+  await renderApp({account: owner});
+
+  fireEvent.press(screen.getByRole('tab', {name: 'Buyers'}));
+
+  expect(
+    await screen.findByText(/1 record needs Owner review/),
+  ).toBeOnTheScreen();
 });

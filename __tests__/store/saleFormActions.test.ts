@@ -1,6 +1,8 @@
+import {calculateDraftAmounts} from '../../src/ledger/draftAmounts';
 import {createCheckoutStore} from '../../src/store/checkoutStore';
 import {
   addLine,
+  correctBuyer,
   focusField,
   focusNextField,
   pressKey,
@@ -137,3 +139,28 @@ test.each([
     expect(store.getState().draft.tenderedText).toBe(expectedText);
   },
 );
+
+test('Backspace on paid now starts from the auto-filled amount', () => {
+  const store = createStore({totalText: '125.68', method: 'cash'});
+  focusField(store, {field: 'tendered'});
+
+  pressKey(store, 'backspace', 2_000);
+
+  expect(store.getState().draft.tenderedText).toBe('105.6');
+});
+
+test('a corrected cash sale stays paid in cash for a buyer with a deposit', () => {
+  const store = createStore({
+    totalText: '100',
+    method: 'cash',
+    tenderedText: '100',
+    usesDeposit: false,
+  });
+
+  correctBuyer(store, 'buyer-b');
+
+  expect(calculateDraftAmounts(store.getState().draft, 50_000)).toMatchObject({
+    paidNow: 10_000,
+    depositUsed: 0,
+  });
+});

@@ -37,7 +37,7 @@ test('repay and deposit sheets', async ({app, language, openDemo, capture}) => {
   await app.getButton(t('payments.repayment.confirm')).click();
   await capture('repay-excess');
   await app.getButton(t('common.cancel')).click();
-  await app.getButton(t('common.close'), sheet).click();
+  await app.discardSheet(sheet);
 
   await fillPayment(app, await openDepositSheet(app), {amount: '2000'});
   await capture('deposit');
@@ -74,7 +74,7 @@ test('payments with extreme data', async ({
   await app.getButton(t('payments.all')).click();
   await capture('repay-extreme');
   await expectButtonInView(app, 'payments.repayment.confirm');
-  await app.getButton(t('common.close'), repaySheet).click();
+  await app.discardSheet(repaySheet);
   await expect(repaySheet).toBeHidden();
 
   await chooseBuyerAction(app, name, t('payments.refund.title'));
@@ -86,6 +86,16 @@ test('payments with extreme data', async ({
   await expectButtonInView(app, 'common.retry');
   await capture('deposit-refund-unanswered');
   await app.getButton(t('common.close')).click();
+  await chooseBuyerAction(app, name, t('payments.refund.title'));
+  await app.waitForDialog(t('common.unansweredWrite.notSavedTitle'));
+  await capture('deposit-refund-not-saved');
+  await app.getButton(t('common.unansweredWrite.acknowledge')).click();
+  await app
+    .getButton(
+      t('common.close'),
+      await app.waitForDialog(t('payments.refund.title')),
+    )
+    .click();
 
   await owner.createRepayment(buyer, {received: 100_000});
   await openRepaymentEdit(app);

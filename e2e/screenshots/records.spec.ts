@@ -88,7 +88,7 @@ test('sale detail and its actions', async ({
   await app.getButton(t('records.creditNote.confirm')).click();
   await app.typeOnKeypad('0', sheet);
   await capture('credit-note-invalid');
-  await app.getButton(t('common.close'), sheet).click();
+  await app.discardSheet(sheet);
   await sheet.waitFor({state: 'hidden'});
 
   await openDialog(app, t('records.fields.changeTruckload'));

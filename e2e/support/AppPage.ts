@@ -53,6 +53,11 @@ export class AppPage {
     return dialog;
   }
 
+  async discardSheet(sheet) {
+    await this.getButton(this.t('common.close'), sheet).click();
+    await this.getButton(this.t('common.unsavedChanges.discard')).click();
+  }
+
   async typeOnKeypad(digits, container = this.page) {
     for (const key of digits) {
       await this.getButton(key, container).click();

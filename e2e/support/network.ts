@@ -11,3 +11,15 @@ export async function restartOffline(page) {
   await page.routeWebSocket(/\/events$/, socket => socket.close());
   await page.reload();
 }
+
+/** Delivers the next matching request to the server, and fails it in the app. */
+export function dropNextResponse(page, url) {
+  return page.route(
+    url,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    {times: 1},
+  );
+}

@@ -119,3 +119,12 @@ test('the display may sleep in another section', async () => {
     ),
   );
 });
+
+test("the phone's payment control reads out its amounts", async () => {
+  await openSale(WINDOW_SIZES.phone);
+  const control = await screen.findByRole('button', {name: 'Payment and note'});
+
+  pressButton('5');
+
+  expect(control).toHaveAccessibilityValue({text: /¥5\.00/});
+});

@@ -1,14 +1,15 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {storageKeys} from '../../../src/storage/keys';
 import {DEFAULT_PRINT_SETTINGS} from '../../../src/storage/printStorage';
 import {FAKE_PRINTER_TARGET} from '../../../test/FakePrinter';
-import {renderApp} from '../../../test/renderApp';
+import {
+  pressButton,
+  renderApp,
+  setWindowSize,
+  WINDOW_SIZES,
+} from '../../../test/renderApp';
 import {Account} from '../../../test/server/Account';
 import {TestDevice} from '../../../test/TestDevice';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 /** Opens Repay, with printing on, for a buyer who owes ¥100 and has a deposit of ¥30. */
 async function openRepaySheet() {
@@ -69,4 +70,44 @@ test('choosing the deposit caps the amount at its balance', async () => {
   expect(
     await screen.findByLabelText('From deposit of ¥30.00 ¥30.00'),
   ).toBeOnTheScreen();
+});
+
+test('closing asks before it discards a typed amount', async () => {
+  await openRepaySheet();
+  await pressButton('5');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+});
+
+// Jest sends no layout events, so a sheet never starts its opening animation.
+test('a sheet that has not started to open can be closed', async () => {
+  await openRepaySheet();
+
+  await pressButton('Close');
+
+  expect(screen.queryByText('Confirm repayment')).not.toBeOnTheScreen();
+});
+
+test('rotating the tablet keeps the typed amount', async () => {
+  await openRepaySheet();
+  await pressButton('5');
+
+  act(() => setWindowSize(WINDOW_SIZES.portraitTablet));
+
+  await pressButton('6');
+  expect(screen.getByLabelText('Received ¥56')).toBeOnTheScreen();
+});
+
+test('the round-off switch reads out its write-off', async () => {
+  await openRepaySheet();
+  await pressButton('9');
+  await pressButton('9');
+
+  fireEvent.press(screen.getByRole('switch', {name: /Round off/}));
+
+  expect(
+    screen.getByRole('switch', {name: /Round off/}),
+  ).toHaveAccessibilityValue({text: '¥1.00 off'});
 });

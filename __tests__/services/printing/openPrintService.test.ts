@@ -389,3 +389,15 @@ describe('a restart during a job', () => {
     expect(listPrintedNos()).toEqual(['No.2']);
   });
 });
+
+test('a rejected sale prints as needing review, without balances', async () => {
+  const sale = await services.queue.saveRecord(
+    buildSaleOperation(buyer, {depositUsed: 100}),
+  );
+
+  await printRecords([sale], SERVER_WAIT_MS);
+
+  const [text] = printer.getReceiptTexts();
+  expect(text).toContain('Needs Owner review');
+  expect(text).not.toMatch(/debt|deposit/i);
+});
