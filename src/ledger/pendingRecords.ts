@@ -1,5 +1,4 @@
 import type {
-  BuyerAccount,
   DisplayDeposit,
   DisplayRecord,
   DisplayRepayment,
