@@ -59,24 +59,28 @@ export function SelectionBar({
       {isVisible && (
         <TotalBar style={isPhone && styles.phoneBar}>
           <SelectionSummary records={records} />
-          <Button
-            label={t(
-              isAllSelected
-                ? 'reports.selection.clear'
-                : 'reports.selection.selectAll',
-            )}
-            variant="inverse"
-            onPress={isAllSelected ? () => selectRecords([]) : handleSelectAll}
-            style={isPhone && styles.phoneButton}
-          />
-          <Button
-            label={t('reports.selection.print')}
-            icon={isPhone ? undefined : 'printer-outline'}
-            variant="accent"
-            disabled={!hasSelection || records.length > MAX_BATCH_PRINT_COUNT}
-            onPress={() => setBatch(records)}
-            style={isPhone && styles.phoneButton}
-          />
+          <View style={styles.actions}>
+            <Button
+              label={t(
+                isAllSelected
+                  ? 'reports.selection.clear'
+                  : 'reports.selection.selectAll',
+              )}
+              variant="inverse"
+              onPress={
+                isAllSelected ? () => selectRecords([]) : handleSelectAll
+              }
+              style={isPhone && styles.phoneButton}
+            />
+            <Button
+              label={t('reports.selection.print')}
+              icon={isPhone ? undefined : 'printer-outline'}
+              variant="accent"
+              disabled={!hasSelection || records.length > MAX_BATCH_PRINT_COUNT}
+              onPress={() => setBatch(records)}
+              style={isPhone && styles.phoneButton}
+            />
+          </View>
         </TotalBar>
       )}
       {isLimitShown && (
@@ -135,11 +139,13 @@ function SelectionSummary({records}: {records: DisplayRecord[]}): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  phoneBar: {gap: spacing.sm, paddingHorizontal: spacing.md},
-  phoneButton: {flexShrink: 1, paddingHorizontal: spacing.sm},
+  phoneBar: {flexWrap: 'wrap', gap: spacing.sm, paddingHorizontal: spacing.md},
+  phoneButton: {flexGrow: 1, paddingHorizontal: spacing.sm},
+  actions: {flexGrow: 1, flexDirection: 'row', gap: spacing.sm},
   summary: {
-    flex: 1,
-    minWidth: 100,
+    // Takes the free width, so the actions grow only when they wrap to their own line.
+    flexGrow: 100,
+    flexBasis: 96,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
