@@ -52,6 +52,8 @@ export function TruckloadChips(): JSX.Element | null {
   if (selectedTruckload && !chips.includes(selectedTruckload)) {
     chips.splice(-1, 1, selectedTruckload);
   }
+  // A lone chip without an indicator looks selected. A full compact row has no room for one.
+  const hasIndicator = hasTableLayout || chips.length < MAX_CHIP_COUNT;
   return (
     <Strip style={[styles.strip, !hasTableLayout && styles.compactStrip]}>
       {hasTableLayout && <Icon name="truck-outline" />}
@@ -70,20 +72,29 @@ export function TruckloadChips(): JSX.Element | null {
                 setTruckload(store, isSelected ? null : truckload.id)
               }
               style={[styles.chip, isSelected && styles.selectedChip]}>
-              <Text
-                variant="captionBold"
-                color={isSelected ? 'onBrand' : 'brand'}
-                align="center"
-                numberOfLines={1}>
-                {truckload.plate}
-              </Text>
-              <Text
-                variant="caption"
-                color={isSelected ? 'onBrandMuted' : 'textMuted'}
-                align="center"
-                numberOfLines={1}>
-                {truckload.supplier}
-              </Text>
+              {hasIndicator && (
+                <Icon
+                  name={isSelected ? 'check-circle' : 'circle-outline'}
+                  size={20}
+                  color={isSelected ? 'accent' : 'textMuted'}
+                />
+              )}
+              <View style={styles.chipLabels}>
+                <Text
+                  variant="captionBold"
+                  color={isSelected ? 'onBrand' : 'brand'}
+                  align="center"
+                  numberOfLines={1}>
+                  {truckload.plate}
+                </Text>
+                <Text
+                  variant="caption"
+                  color={isSelected ? 'onBrandMuted' : 'textMuted'}
+                  align="center"
+                  numberOfLines={1}>
+                  {truckload.supplier}
+                </Text>
+              </View>
             </Touchable>
           );
         })}
@@ -164,13 +175,17 @@ const styles = StyleSheet.create({
     flex: 1,
     maxWidth: 200,
     minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
+    gap: 6,
     paddingHorizontal: 6,
     borderWidth: 1,
     borderColor: colors.brandBorder,
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
+  chipLabels: {flexShrink: 1},
   selectedChip: {borderColor: colors.brand, backgroundColor: colors.brand},
   pickerButton: {marginLeft: -spacing.xs},
   select: {
