@@ -35,13 +35,14 @@ export function SettlementLineList({
   const {t} = useTranslation();
   const isOwner = useIsOwner();
   const {lines, commissionAmount, settledAt} = truckload;
+  const hasCommission = Boolean(truckload.commissionBasisPoints);
   const rateKey = lines.some(line => line.creditNoteId !== null)
     ? 'truckloads.commissionRateAfterCredits'
     : 'truckloads.commissionRate';
   return (
     <View style={styles.container}>
       <ScrollView alwaysBounceVertical={false} style={styles.rows}>
-        {commissionAmount !== 0 && (
+        {hasCommission && (
           <ListRow
             title={t('truckloads.labels.commission')}
             subtitle={t(rateKey, {
@@ -57,7 +58,7 @@ export function SettlementLineList({
             onEdit={isOwner && !settledAt ? () => onEdit(line) : undefined}
           />
         ))}
-        {commissionAmount === 0 && lines.length === 0 && (
+        {!hasCommission && lines.length === 0 && (
           <Text color="textMuted" align="center" style={styles.emptyMessage}>
             {t('truckloads.noLines')}
           </Text>
