@@ -45,7 +45,7 @@ export function CreateBusinessSheet({
       isLocked={creation.isPending}
       hasUnsavedChanges={name.isDirty || ownerName.isDirty}
       onClose={onClose}>
-      <TextField label={t('businesses.name')} {...name.inputProps} />
+      <TextField label={t('businesses.name')} autoFocus {...name.inputProps} />
       <TextField
         label={t('businesses.ownerName')}
         hint={t('businesses.ownerNameHint')}

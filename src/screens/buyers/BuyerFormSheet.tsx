@@ -124,6 +124,7 @@ export function BuyerFormSheet({
             <TextField
               label={t('buyers.form.name')}
               autoCapitalize="words"
+              autoFocus={!buyer && initialName === ''}
               editable={!write.isLocked}
               {...name.inputProps}
             />

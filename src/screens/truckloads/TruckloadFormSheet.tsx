@@ -110,6 +110,7 @@ export function TruckloadFormSheet({
               label={t('truckloads.form.plate')}
               icon="truck-outline"
               autoCapitalize="characters"
+              autoFocus={!truckload}
               editable={!write.isPending}
               {...plate.inputProps}
             />
