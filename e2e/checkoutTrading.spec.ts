@@ -107,7 +107,7 @@ test.describe('held sales', {tag: '@trading'}, () => {
       .click();
 
     await expect(getBuyerTile(app, 'Buyer A')).toHaveAccessibleName(
-      'Buyer A Settled',
+      'Buyer A No debt',
     );
   });
 });

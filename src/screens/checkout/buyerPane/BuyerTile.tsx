@@ -68,7 +68,7 @@ function describeBalance(
     const amount = formatYuan(buyer.depositBalance);
     return {text: t('checkout.buyers.deposit', {amount}), color: 'success'};
   }
-  return {text: t('terms.settled'), color: 'textMuted'};
+  return {text: t('checkout.buyers.noDebt'), color: 'textMuted'};
 }
 
 const styles = StyleSheet.create({
