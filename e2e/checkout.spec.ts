@@ -111,6 +111,16 @@ for (const [deviceName, viewport] of Object.entries({
   });
 }
 
+test('the last saved sale opens from Checkout', async ({app, page, owner}) => {
+  await owner.createBuyer('Buyer A');
+  await app.open(owner);
+  await recordLumpSale(app, 'Buyer A', '8');
+
+  await app.getButton('Last saved · Buyer A').click();
+
+  await expect(page.getByRole('heading', {name: 'No.1'})).toBeVisible();
+});
+
 test('a search without a match adds that buyer to the sale', async ({
   app,
   page,

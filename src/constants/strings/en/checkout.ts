@@ -115,6 +115,7 @@ export const checkout = {
     notPending: 'This sale is no longer waiting for review',
     openingDebtHint: 'Type the correct amount on the keypad',
   },
+  lastRecord: 'Last saved · {{name}}',
   next: 'Next',
   noteLabel: 'Note on this sale',
   saveAndPrint: 'Save and print',

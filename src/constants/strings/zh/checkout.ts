@@ -98,11 +98,11 @@ export const checkout: ChineseStrings<typeof english> = {
     discardTitle: '这张单不要了？',
     discardMessage: '{{name}}，{{amount}}。这张单还没保存，删掉就找不回了。',
     clear: '清空本单',
-    changeTitle: '先挂单，还是换客户？',
+    changeTitle: '先挂单，还是把这单转过去？',
     changeMessage:
       '{{name}}的 {{amount}} 还没保存。可以先挂起来，也可以把这张单转给{{nextName}}。',
     confirmSuspend: '先挂单',
-    confirmMove: '换客户',
+    confirmMove: '转过去',
   },
   correction: {
     editTitle: '改单',
@@ -114,6 +114,7 @@ export const checkout: ChineseStrings<typeof english> = {
     notPending: '这张单已经处理过了',
     openingDebtHint: '按数字，输入正确的金额',
   },
+  lastRecord: '上一单 · {{name}}',
   next: '下一项',
   noteLabel: '本单备注',
   saveAndPrint: '保存并打印',

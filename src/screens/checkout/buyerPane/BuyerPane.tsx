@@ -15,6 +15,7 @@ import {useCheckoutLayout} from '../useCheckoutLayout';
 import {useFormStore, useSaleForm} from '../useSaleForm';
 import {BuyerGrid} from './BuyerGrid';
 import {DraftBars} from './DraftBars';
+import {LastRecordBar} from './LastRecordBar';
 import {useRecentBuyers} from './useRecentBuyers';
 
 interface BuyerPaneProps {
@@ -132,6 +133,7 @@ export function BuyerPane({onDraftOpened}: BuyerPaneProps): JSX.Element {
           {emptyState}
         </ScrollView>
       )}
+      <LastRecordBar />
       <DraftBars onDraftOpened={onDraftOpened} />
       {isAddingBuyer && (
         <BuyerFormSheet
