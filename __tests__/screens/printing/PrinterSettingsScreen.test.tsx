@@ -30,7 +30,7 @@ test('a print with a denied permission links to the system settings', async () =
 test('a typed IP address is contacted on port 9100', async () => {
   const device = await openPrinterSettings();
   const connect = jest.spyOn(device.printer, 'connect');
-  await pressButton('Enter a network printer');
+  await pressButton('Add a network printer');
 
   await fireEventAsync.changeText(
     await screen.findByLabelText('IP address'),

@@ -20,7 +20,7 @@ interface TotalsPanelProps {
 /** The totals of the whole filter. A phone shows the breakdown on request. */
 export function TotalsPanel({tab, totals}: TotalsPanelProps): JSX.Element {
   const {t} = useTranslation();
-  const {isPhone, isLandscape} = useLayout();
+  const {isPhone, isLandscape, isShort} = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const {total, result, breakdown} = buildReportFigures(
     tab,
@@ -56,7 +56,8 @@ export function TotalsPanel({tab, totals}: TotalsPanelProps): JSX.Element {
       </View>
     );
   }
-  const headlineStyle = isLandscape ? styles.headlineCard : styles.fill;
+  const landscapeStyle = isShort ? styles.compactCard : styles.headlineCard;
+  const headlineStyle = isLandscape ? landscapeStyle : styles.fill;
   return (
     <View style={[styles.panel, isLandscape && styles.row]}>
       <View style={styles.row}>
@@ -118,7 +119,8 @@ const styles = StyleSheet.create({
   },
   row: {flexDirection: 'row', gap: spacing.sm},
   fill: {flex: 1},
-  headlineCard: {minWidth: 112},
+  headlineCard: {minWidth: 200},
+  compactCard: {minWidth: 112},
   breakdownCard: {
     overflow: 'hidden',
     borderWidth: 1,

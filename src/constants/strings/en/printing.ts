@@ -6,7 +6,7 @@ export const printing = {
   print: 'Print',
   reprint: 'Reprint',
   later: 'Later',
-  dismiss: 'Dismiss',
+  dismiss: "Don't print",
   openSystemSettings: 'Open settings',
   testPrint: 'Test print',
   checkStatus: 'Check',
@@ -49,7 +49,7 @@ export const printing = {
     noneFoundHint: "Check that the printer isn't connected to another device.",
   },
   network: {
-    title: 'Enter a network printer',
+    title: 'Add a network printer',
     instructions:
       'Put the printer on the same Wi-Fi or router as this device. Most printers print their IP address if you hold Feed while turning them on.',
     address: 'IP address',

@@ -20,7 +20,8 @@ export const signIn: ChineseStrings<typeof english> = {
   resend: '重新发送',
   resendIn: '{{time}} 后可重发',
   cooldown: '试的次数太多，请 {{time}} 后再试。',
-  sessionExpired: '登录已过期。未同步的单都还在，重新登录后会自动同步。',
+  sessionExpired:
+    '登录已过期，请重新登录。未同步的单都还在本机，登录后会自动同步。',
   sendLimit: '{{time}} 后才能再获取验证码。',
   enterExistingCode: '我已经收到验证码',
   codeResent: '新验证码已发送',
