@@ -9,7 +9,7 @@ from collections.abc import AsyncIterator, Mapping, Sequence
 from datetime import UTC, datetime
 from typing import Any, TypeAlias
 
-from sqlalchemy import ColumnElement, Executable, Select, Table, Text, cast, func, select
+from sqlalchemy import ColumnElement, Select, Table, Text, cast, func, select
 
 from stallbook.businesses.schemas import Member
 from stallbook.buyers.schemas import Buyer, ProductPrice
@@ -111,8 +111,13 @@ def _append_field(object_json: str, name: str, value_json: str) -> str:
 
 
 async def _stream_batches(
-    read: BusinessRead, statement: Executable
+    read: BusinessRead, statement: Select[*tuple[Any, ...]]
 ) -> AsyncIterator[Sequence[TableRow]]:
+    # Most results fit one batch, for which a server-side cursor would take five round trips.
+    first_rows = (await read.connection.execute(statement.limit(BATCH_ROW_COUNT))).all()
+    if len(first_rows) < BATCH_ROW_COUNT:
+        yield first_rows
+        return
     async with read.connection.stream(statement) as result:
         async for rows in result.yield_per(BATCH_ROW_COUNT).partitions():
             yield rows
