@@ -74,7 +74,12 @@ def _iterate_values(
     # Some programs declare a dimension smaller than the data, to which openpyxl would truncate it.
     result_sheet.reset_dimensions()
     formula_sheet.reset_dimensions()
-    for result_cells, formula_cells in zip(result_sheet.rows, formula_sheet.rows, strict=True):
+    # Parsing is slow, so `result_sheet` is read only as far as the last row that has a formula.
+    result_rows = enumerate(result_sheet.rows)
+    for row_index, formula_cells in enumerate(formula_sheet.rows):
+        result_cells = formula_cells
+        if any(cell.data_type == TYPE_FORMULA for cell in formula_cells):
+            result_cells = next(cells for index, cells in result_rows if index == row_index)
         # Lazy, so that the character limit applies before a whole row of strings is copied.
         yield map(_get_value, result_cells, formula_cells)
 

@@ -78,6 +78,20 @@ def test_formula_without_a_result_is_an_error(value):
     assert parse_errors(content) == [(2, "debt", "formula_without_value", value)]
 
 
+def test_formulas_between_plain_rows_give_the_results_of_their_own_rows():
+    output = io.BytesIO()
+    with xlsxwriter.Workbook(output) as workbook:
+        sheet = workbook.add_worksheet()
+        sheet.write_column("A1", ["姓名", "老王", "老李", "老张", "老刘"])
+        sheet.write_column("B1", ["欠款", 1, None, 3])
+        sheet.write_formula("B3", "=1+1", None, 2)
+        sheet.write_formula("B5", "=2+2", None, 4)
+
+    rows = parse_file(output.getvalue(), TODAY).rows
+
+    assert [row.debt for row in rows] == [100, 200, 300, 400]
+
+
 def test_number_with_a_fraction_of_a_fen_is_not_rounded():
     content = build_xlsx([["姓名", "欠款"], ["阿堃", 1.234]])
 
