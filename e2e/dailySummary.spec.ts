@@ -2,19 +2,12 @@ import {recordLumpSale} from './support/checkout';
 import {expect, test} from './support/fixtures';
 import {PrinterPage} from './support/PrinterPage';
 import {
+  countCash,
   createCreditNote,
   getField,
   getVisibleText,
   openReport,
 } from './support/reports';
-
-async function countCash(app, amount) {
-  await app.getButton('Count cash').click();
-  const sheet = await app.waitForDialog('Count cash');
-  await app.typeOnKeypad(amount, sheet);
-  await app.getButton('Save', sheet).click();
-  await expect(sheet).toBeHidden();
-}
 
 test.describe('the daily summary', {tag: '@trading'}, () => {
   test.beforeEach(async ({app, owner}) => {

@@ -70,6 +70,16 @@ export async function openRecord(app, record) {
   await expectRecordDetail(app, record);
 }
 
+/** Starts from the daily summary. */
+export async function countCash(app, amount) {
+  const title = app.t('dailySummary.cash.count');
+  await app.getButton(title).click();
+  const sheet = await app.waitForDialog(title);
+  await app.typeOnKeypad(amount, sheet);
+  await app.getButton(app.t('common.save'), sheet).click();
+  await expect(sheet).toBeHidden();
+}
+
 export async function createSales(account, buyer, saleCount) {
   const sales = [];
   while (sales.length < saleCount) {
