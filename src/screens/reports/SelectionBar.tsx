@@ -116,7 +116,7 @@ function SelectionSummary({records}: {records: DisplayRecord[]}): JSX.Element {
   );
   const detailVariant = isPhone ? 'caption' : 'body';
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, !isPhone && styles.inlineSummary]}>
       <Text variant="rowTitle" color="onBrand">
         {recordCount > 0
           ? t('reports.selection.count', {recordCount})
@@ -142,10 +142,9 @@ const styles = StyleSheet.create({
   phoneBar: {flexWrap: 'wrap', gap: spacing.sm, paddingHorizontal: spacing.md},
   phoneButton: {flexGrow: 1, paddingHorizontal: spacing.sm},
   actions: {flexGrow: 1, flexDirection: 'row', gap: spacing.sm},
-  summary: {
-    // Takes the free width, so the actions grow only when they wrap to their own line.
-    flexGrow: 100,
-    flexBasis: 96,
+  // Takes the free width, so the actions grow only when they wrap to their own line.
+  summary: {flexGrow: 100, flexShrink: 1},
+  inlineSummary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
