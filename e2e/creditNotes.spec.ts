@@ -25,7 +25,7 @@ test.describe('a credit note', {tag: '@trading'}, () => {
     await app.open(owner);
 
     const sheet = await fillCreditNote(app, sale, '50.4');
-    await expect(getField(app, 'Off the debt', sheet)).toContainText('¥30.00');
+    await expect(getField(app, 'To debt', sheet)).toContainText('¥30.00');
     await expect(getField(app, 'To deposit', sheet)).toContainText('¥20.40');
     await saveCreditNote(app, sheet);
 

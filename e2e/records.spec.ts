@@ -60,7 +60,7 @@ test('a sale shows its weights and its adjustment', async ({app, owner}) => {
   await openRecord(app, sale);
 
   await expect(
-    getVisibleText(app, 'Gross 52.5 + 51 + 53.5 = 157 · Tare 3 × 3 = 9'),
+    getVisibleText(app, 'Gross 52.5 + 51 + 53.5 = 157 Tare 3 × 3 = 9'),
   ).toBeVisible();
   await expect(getField(app, 'Adjustment')).toContainText('−0.40');
 });
@@ -173,7 +173,7 @@ test('a settled truckload blocks an edit before the form opens', async ({
 
   const dialog = await app.waitForDialog("Can't edit No.1 yet");
   await expect(dialog).toContainText('The truckload is settled');
-  await expect(app.getButton('Open the truckload', dialog)).toBeVisible();
+  await expect(app.getButton('View truckload', dialog)).toBeVisible();
 });
 
 test('editing a sale replaces it', async ({app, owner}) => {

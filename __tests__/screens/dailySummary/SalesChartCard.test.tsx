@@ -21,7 +21,7 @@ test('the chart opens on the last day', () => {
     nativeEvent: {layout: {width: 400}},
   });
 
-  expect(screen.getByLabelText('Sales over 30 days')).toBeOnTheScreen();
+  expect(screen.getByLabelText('30-day sales')).toBeOnTheScreen();
   expect(screen.getByLabelText('8 Jan · 2 sales')).toHaveTextContent(
     /¥256\.00/,
   );

@@ -33,6 +33,7 @@ test('the last debt age has no upper bound', () => {
 
 test.each([
   [2_500_000, 'en', '25k'],
+  [150_000_000, 'en', '1.5M'],
   [2_500_000, 'zh', '2.5万'],
   [500_000, 'zh', '5000'],
 ])('the axis shows %i fen in %s as %s', (fen, language, expected) => {

@@ -3,9 +3,13 @@ import type {DebtAgeBucket, PeriodTotals} from '../../api/generated';
 import type {AmountRow} from '../../components/AmountList';
 import type {Language} from '../../types/dependencies';
 
+/** Largest first. */
 const AXIS_UNITS = {
-  en: {yuan: 1_000, suffix: 'k'},
-  zh: {yuan: 10_000, suffix: '万'},
+  en: [
+    {yuan: 1_000_000, suffix: 'M'},
+    {yuan: 1_000, suffix: 'k'},
+  ],
+  zh: [{yuan: 10_000, suffix: '万'}],
 };
 
 export function listFigures(totals: PeriodTotals, t: TFunction): AmountRow[] {
@@ -102,6 +106,6 @@ export function describeDebtAge(
 /** Shortens an amount for a chart's axis: 2,500,000 fen is "25k" or "2.5万". */
 export function formatAxisAmount(fen: number, language: Language): string {
   const yuan = fen / 100;
-  const unit = AXIS_UNITS[language];
-  return yuan < unit.yuan ? String(yuan) : `${yuan / unit.yuan}${unit.suffix}`;
+  const unit = AXIS_UNITS[language].find(candidate => yuan >= candidate.yuan);
+  return unit ? `${yuan / unit.yuan}${unit.suffix}` : String(yuan);
 }

@@ -50,6 +50,7 @@ export function FieldRow({
           icon="pencil-outline"
           isIconOnly
           variant="plain"
+          style={styles.editButton}
           {...editAction}
         />
       )}
@@ -68,6 +69,8 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
   },
   editableRow: {paddingRight: spacing.xs},
+  // A disabled button's fill would touch the value and the dividers.
+  editButton: {borderWidth: 0, backgroundColor: colors.transparent},
   label: {maxWidth: '55%', marginRight: spacing.lg},
   link: {
     flex: 1,

@@ -4,7 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../components/Chip';
 import {Dialog} from '../../components/Dialog';
 import {showToast} from '../../components/Toast';
-import {spacing} from '../../constants/spacing';
+import {colors} from '../../constants/colors';
+import {radii, spacing} from '../../constants/spacing';
 import {useLedger} from '../../hooks/useLedger';
 import {useOnlineWrite} from '../../hooks/useOnlineWrite';
 import {useAppServices} from '../../hooks/useServices';
@@ -87,5 +88,10 @@ export function TruckloadDialog({
 }
 
 const styles = StyleSheet.create({
-  options: {gap: spacing.sm},
+  options: {
+    gap: spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.brandTint,
+  },
 });

@@ -38,7 +38,7 @@ export const dailySummary = {
     hint: 'Leave out the change you started the day with. The count stays on this device.',
   },
   chart: {
-    title: 'Sales over 30 days',
+    title: '30-day sales',
     empty: 'No sales in these 30 days',
   },
   products: {
@@ -46,7 +46,7 @@ export const dailySummary = {
     empty: 'No products were sold on this day',
   },
   debt: {
-    title: 'Debt by age, as of now',
+    title: 'Current debt',
     range: '{{minDays}}-{{maxDays}} days',
     openRange: 'Over {{dayCount}} days',
     empty: 'Nobody owes anything',

@@ -4,7 +4,7 @@ export const records = {
     'Saved on this device. It gets its final number when it syncs.',
   summaryNotice:
     'Offline. The rest of this sale loads when you are back online.',
-  voidNotice: 'Void, and counted in no total. Reason: {{reason}}',
+  voidNotice: 'Voided and left out of all totals. Reason: {{reason}}',
   missingTitle: 'This record is not in the ledger',
   missingMessage: 'The Owner may have discarded it in review.',
   inReview: {
@@ -16,12 +16,12 @@ export const records = {
   actions: {
     edit: 'Edit',
     void: 'Void',
-    needsSync: 'It can be changed once it has synced',
+    needsSync: 'You can change it after it syncs',
     fullyCredited: 'Nothing is left to credit on this sale',
   },
   lines: {
     title: 'Items',
-    weights: 'Gross {{gross}} · Tare {{tare}}',
+    weights: 'Gross {{gross}}\nTare {{tare}}',
   },
   amounts: {
     title: 'Payment',
@@ -31,12 +31,12 @@ export const records = {
     credited: 'Credit notes',
     returned: 'Returned to the buyer',
     received: 'Received',
-    appliedToDebt: 'Off the debt',
+    appliedToDebt: 'To debt',
     toDeposit: 'To deposit',
     paidOut: 'Paid out',
   },
   balances: {
-    title: 'Balances after this record',
+    title: 'Balances at the time',
     previousDebt: 'Previous debt',
     totalDebt: 'Total debt',
   },
@@ -95,14 +95,14 @@ export const records = {
     edit: "Can't edit {{receiptNo}} yet",
     review: "Can't post this record yet",
     truckload: "Can't change the truckload yet",
-    openTruckload: 'Open the truckload',
-    openBuyer: "See the buyer's records",
+    openTruckload: 'View truckload',
+    openBuyer: 'View buyer',
   },
   creditNote: {
     max: 'At most',
     overMax: 'You can credit at most {{limit}}',
-    split: 'Where it goes',
-    hint: 'It first comes off what this sale still owes. Any remainder goes back to the buyer.',
+    split: 'How it is applied',
+    hint: 'The credit first reduces what is owed on this sale. The rest goes back to the buyer.',
     outstandingAfter: 'Outstanding afterwards',
     deduct: 'Deduct from the truckload',
     confirm: 'Save credit note',

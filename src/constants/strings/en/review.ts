@@ -24,7 +24,7 @@ export const review = {
   unreadableHint: 'Ask its author to enter it again, then discard this one.',
   moreLines_one: '1 more line',
   moreLines_other: '{{count}} more lines',
-  openTruckload: 'Open truckload',
+  openTruckload: 'View truckload',
   accept: 'Accept',
   checkAndAccept: 'Check and accept',
   acceptBuyerFirst: 'Accept buyer first',
@@ -82,7 +82,7 @@ export const review = {
     insufficient_deposit:
       "The buyer's deposit was no longer enough when this synced.",
     truckload_settled:
-      'Its truckload was settled before this synced. It must be reopened to take this.',
+      'Its truckload was settled before this synced. Reopen the truckload to accept it.',
     owner_required: 'Its author was not an Owner when this synced.',
     not_found: 'Its buyer or truckload was not in the ledger when this synced.',
     validation_failed: 'The server did not accept one of its values.',

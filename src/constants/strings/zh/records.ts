@@ -21,7 +21,7 @@ export const records: ChineseStrings<typeof english> = {
   },
   lines: {
     title: '货品',
-    weights: '毛重 {{gross}} · 皮重 {{tare}}',
+    weights: '毛重 {{gross}}\n皮重 {{tare}}',
   },
   amounts: {
     title: '款项',
