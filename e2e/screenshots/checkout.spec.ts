@@ -1,5 +1,6 @@
 import {openBuyer} from '../support/buyers';
 import {
+  addSaleLine,
   focusPaidNow,
   getBuyerPane,
   getBuyerTile,
@@ -14,12 +15,26 @@ import {
 } from '../support/checkout';
 import {uploadReviewItem} from '../support/review';
 import {openSettingsPane} from '../support/settings';
+import {settleTruckload} from '../support/truckloads';
 import {expect, test} from './fixtures';
 
 const LONG_NAMES = {
   en: 'Northern Riverside Wholesale Cooperative',
   zh: '城北滨江农副产品批发配送有限公司第二分公司'.repeat(2).slice(0, 40),
 };
+
+const BUYER_NAMES = {en: 'Corner Shop', zh: '王姐水果店'};
+const PRODUCTS = {en: 'Fuji apples', zh: '红富士'};
+const UNITS = {en: 'jin', zh: '斤'};
+
+/** The preview's AsyncStorage writes to IndexedDB. */
+async function failStorageWrites(page) {
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Storage quota exceeded', 'QuotaExceededError');
+    };
+  });
+}
 
 async function addTileLine(app, tileIndex, quantity) {
   await getProductTile(app, '.+').nth(tileIndex).click();
@@ -123,6 +138,40 @@ test('checkout of a new business', async ({app, owner, capture}) => {
   await capture('checkout-saved-offline');
 });
 
+test('checkout that cannot be saved', async ({
+  app,
+  page,
+  owner,
+  capture,
+  language,
+}) => {
+  const {t} = app;
+  const buyer = await owner.createBuyer(BUYER_NAMES[language]);
+  const truckload = await owner.createTruckload();
+  await app.open(owner);
+  await selectBuyer(app, buyer.name);
+  await addSaleLine(app, {
+    product: PRODUCTS[language],
+    quantity: '25',
+    price: '4.2',
+  });
+  await page
+    .getByRole('button', {name: t('checkout.truckloads.choose')})
+    .click();
+  const picker = await app.waitForDialog(t('checkout.truckloads.choose'));
+  await picker.getByText(truckload.plate).click();
+
+  await settleTruckload(owner, truckload);
+  await page.getByText(t('checkout.errors.truckload_closed')).waitFor();
+  await capture('checkout-truckload-closed');
+  await app.getButton(t('checkout.truckloads.unlink')).click();
+
+  await failStorageWrites(page);
+  await getSaveButton(app).click();
+  await page.getByText(t('checkout.failedWrite.sale')).waitFor();
+  await capture('checkout-storage-failure');
+});
+
 test('checkout with extreme data', async ({
   app,
   page,
@@ -174,6 +223,7 @@ test('checkout with extreme data', async ({
   await capture('checkout-extreme-payment');
 
   if (isPhone) {
+    await app.getButton(app.t('checkout.payment.details')).click();
     await app.getButton(app.t('common.more')).click();
     await capture('checkout-menu');
     await closeSheet(app);
@@ -187,10 +237,9 @@ test('checkout with extreme data', async ({
 
 test('sale correction', async ({app, page, owner, capture, language}) => {
   const {t} = app;
-  const [name, product, unit] =
-    language === 'zh'
-      ? ['王姐水果店', '红富士', '斤']
-      : ['Corner Shop', 'Fuji apples', 'jin'];
+  const name = BUYER_NAMES[language];
+  const product = PRODUCTS[language];
+  const unit = UNITS[language];
   const buyer = await owner.createBuyer(name);
   const truckload = await owner.createTruckload();
   const fields = {
@@ -245,4 +294,22 @@ test('sale correction', async ({app, page, owner, capture, language}) => {
   await capture('checkout-edit-leave');
   await app.getButton(t('common.unsavedChanges.discard')).click();
   await expect(getSaleForm(app)).toBeHidden();
+});
+
+test('opening debt correction', async ({
+  app,
+  page,
+  owner,
+  capture,
+  language,
+}) => {
+  const buyer = await owner.createBuyer(BUYER_NAMES[language], {
+    openingDebt: 128_050,
+  });
+  await app.open(owner);
+  await openBuyer(app, buyer.name);
+  await page.getByRole('button', {name: 'No.1'}).click();
+  await app.getButton(app.t('records.actions.edit')).click();
+  await getSaveButton(app).waitFor();
+  await capture('checkout-opening-debt');
 });

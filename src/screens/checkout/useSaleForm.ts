@@ -2,6 +2,7 @@ import {createContext, useContext} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import {useBuyer} from '../../hooks/useLedger';
+import {useLayout} from '../../hooks/useLayout';
 import {useBusinessServices} from '../../hooks/useServices';
 import {getBuyerBeforeCorrection} from '../../ledger/corrections';
 import {
@@ -51,6 +52,12 @@ export function useAvailableDeposit(): number {
   const correction = useCorrection();
   const depositBalance = useDraftBuyer()?.depositBalance ?? 0;
   return isOpeningDebtEdit(correction) ? 0 : depositBalance;
+}
+
+/** A phone shows paid now, deposit and note while paid now has the keypad's focus. */
+export function useIsPaymentExpanded(): boolean {
+  const {isPhone} = useLayout();
+  return useSaleForm(({focus}) => isPhone && focus.field === 'tendered');
 }
 
 export function useDraftAmounts(): DraftAmounts {

@@ -34,21 +34,24 @@ export const BuyerTile = memo(function BuyerTileView({
     <Touchable
       onPress={() => onPress(buyerId)}
       style={[styles.tile, isSelected && styles.selected]}>
-      <View style={styles.nameRow}>
+      <Text
+        variant="rowTitle"
+        color={isSelected ? 'onBrand' : 'text'}
+        numberOfLines={2}
+        style={styles.name}>
+        {name}
+      </Text>
+      <View style={styles.statusRow}>
         <Text
-          variant="rowTitle"
-          color={isSelected ? 'onBrand' : 'text'}
-          numberOfLines={2}
-          style={styles.name}>
-          {name}
+          variant="caption"
+          color={isSelected ? 'accent' : balance.color}
+          style={styles.balance}>
+          {balance.text}
         </Text>
         {hasSuspendedDraft && (
           <Badge label={t('checkout.drafts.suspended')} tone="warning" />
         )}
       </View>
-      <Text variant="caption" color={isSelected ? 'accent' : balance.color}>
-        {balance.text}
-      </Text>
     </Touchable>
   );
 });
@@ -85,7 +88,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selected: {borderColor: colors.brand, backgroundColor: colors.brand},
-  nameRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   // Two lines and the balance fit the tile's minimum height.
-  name: {flex: 1, lineHeight: 22},
+  name: {lineHeight: 22},
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  balance: {flexShrink: 1},
 });

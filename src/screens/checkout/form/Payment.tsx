@@ -25,6 +25,7 @@ import {
   useCorrection,
   useDraftAmounts,
   useFormStore,
+  useIsPaymentExpanded,
   useSaleForm,
 } from '../useSaleForm';
 import {NoteButton, SuspendButton, WeighButton} from './FormToolbar';
@@ -41,9 +42,8 @@ export function TabletPayment(): JSX.Element {
   );
 }
 
-/** Paid now, deposit and note are shown while paid now has the keypad's focus. */
 export function PhonePayment(): JSX.Element {
-  const isExpanded = useSaleForm(({focus}) => focus.field === 'tendered');
+  const isExpanded = useIsPaymentExpanded();
   const hasDeposit = useAvailableDeposit() > 0;
   const isCheckout = useCorrection() === undefined;
   return (

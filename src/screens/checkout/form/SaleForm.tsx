@@ -3,11 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../../components/EmptyState';
 import {colors} from '../../../constants/colors';
-import {spacing} from '../../../constants/spacing';
+import {sizes, spacing} from '../../../constants/spacing';
 import {isOpeningDebtEdit} from '../../../ledger/saleCorrection';
 import {useCheckoutLayout} from '../useCheckoutLayout';
-import {useCorrection} from '../useSaleForm';
+import {
+  useAvailableDeposit,
+  useCorrection,
+  useIsPaymentExpanded,
+} from '../useSaleForm';
 import {BuyerStrip} from './BuyerStrip';
+import {DismissibleNotice} from './DismissibleNotice';
 import {FormNotice} from './FormNotice';
 import {FormToolbar} from './FormToolbar';
 import {LineList} from './LineList';
@@ -18,29 +23,41 @@ import {SaleTotalBar} from './SaleTotalBar';
 import {TruckloadChips, TruckloadSelect} from './TruckloadChoices';
 
 interface SaleFormProps {
-  /** Shown below the lines while the draft has no problem of its own. */
+  /** A warning about the draft's initial values. */
   notice?: string;
   saveControls: ReactNode;
 }
 
-/** Arranges the form. It reads no draft state, so a key press renders only the parts that change. */
+/** Arranges the form. It reads no typed value, so a key press renders only the parts that change. */
 export function SaleForm({notice, saveControls}: SaleFormProps): JSX.Element {
   const {t} = useTranslation();
   const {isPhone, isLandscape, isShort, paymentPaneWidth, keyHeight} =
     useCheckoutLayout();
   const isTotalOnly = isOpeningDebtEdit(useCorrection());
   const isPortraitTablet = !isPhone && !isLandscape;
-  const hasTruckloadRow = !(isPhone && isShort);
+  const isShortPhone = isPhone && isShort;
+  const isPaymentExpanded = useIsPaymentExpanded();
+  const hasDeposit = useAvailableDeposit() > 0;
+  // Each row of the expanded payment hides one row above the lines, so that two lines stay visible.
+  const paymentRowCount = hasDeposit ? 2 : 1;
+  const hiddenRowCount =
+    (isShortPhone ? 1 : 0) + (isPaymentExpanded ? paymentRowCount : 0);
+  const hasTruckloadRow = hiddenRowCount < 1;
+  const hasBuyerRow = hiddenRowCount < 2;
+  const hasProductRow = hiddenRowCount < 3;
 
-  const gapStyle = isShort ? styles.smallGap : styles.gap;
+  const isDense = keyHeight === sizes.touchTarget;
+  const gapStyle = isDense ? styles.smallGap : styles.gap;
   return (
     <View
       role="form"
       aria-label={t('terms.recordType.sale')}
       style={styles.form}>
-      <BuyerStrip
-        accessory={!hasTruckloadRow && !isTotalOnly && <TruckloadSelect />}
-      />
+      {hasBuyerRow && (
+        <BuyerStrip
+          accessory={isShortPhone && !isTotalOnly && <TruckloadSelect />}
+        />
+      )}
       <View style={[styles.fill, isLandscape && styles.row]}>
         <View style={styles.fill}>
           {isTotalOnly ? (
@@ -52,11 +69,15 @@ export function SaleForm({notice, saveControls}: SaleFormProps): JSX.Element {
           ) : (
             <>
               {hasTruckloadRow && <TruckloadChips />}
-              <ProductTiles />
+              {hasProductRow && (
+                <DismissibleNotice message={isPhone ? notice : undefined}>
+                  <ProductTiles />
+                </DismissibleNotice>
+              )}
               <LineList />
             </>
           )}
-          <FormNotice fallbackMessage={notice} />
+          <FormNotice fallbackMessage={isPhone ? undefined : notice} />
           {!isPhone && !isTotalOnly && <FormToolbar />}
           <SaleTotalBar isExpandable={isPhone && !isTotalOnly} />
         </View>
@@ -64,7 +85,7 @@ export function SaleForm({notice, saveControls}: SaleFormProps): JSX.Element {
           style={[
             styles.paymentPane,
             gapStyle,
-            isPhone && (isShort ? styles.shortPhonePane : styles.phonePane),
+            isPhone && (isDense ? styles.densePhonePane : styles.phonePane),
             isPortraitTablet && styles.portraitPane,
             isLandscape && [styles.landscapePane, {width: paymentPaneWidth}],
           ]}>
@@ -93,7 +114,7 @@ const styles = StyleSheet.create({
   smallGap: {gap: spacing.xs},
   paymentPane: {padding: spacing.md, backgroundColor: colors.background},
   phonePane: {paddingVertical: spacing.sm},
-  shortPhonePane: {paddingVertical: spacing.xs},
+  densePhonePane: {paddingVertical: spacing.xs},
   portraitPane: {flexDirection: 'row', gap: spacing.lg},
   portraitKeys: {width: '52%'},
   landscapePane: {borderLeftWidth: 1, borderColor: colors.divider},

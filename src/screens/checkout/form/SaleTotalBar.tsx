@@ -15,8 +15,16 @@ import {
   resetTotal,
 } from '../../../store/saleFormActions';
 import {useCheckoutLayout} from '../useCheckoutLayout';
-import {useDraftAmounts, useFormStore, useSaleForm} from '../useSaleForm';
+import {
+  useDraftAmounts,
+  useFormStore,
+  useIsPaymentExpanded,
+  useSaleForm,
+} from '../useSaleForm';
 import {TotalField} from './TotalField';
+
+/** In fen. Beside a total this long, the payment summary fits only at its smallest size. */
+const MIN_LONG_TOTAL = 1_000_000;
 
 /** `isExpandable` adds the control that shows the phone's payment fields. */
 export function SaleTotalBar({
@@ -52,7 +60,7 @@ export function SaleTotalBar({
 function PaymentExpander(): JSX.Element {
   const {t} = useTranslation();
   const store = useFormStore();
-  const isExpanded = useSaleForm(({focus}) => focus.field === 'tendered');
+  const isExpanded = useIsPaymentExpanded();
   const hasNote = useSaleForm(({draft}) => draft.note !== '');
   const steps = usePaymentSteps();
   return (
@@ -99,6 +107,8 @@ function usePaymentSteps(): string[] {
 /** The last step is emphasized. */
 function PaymentSummary({placeholder}: {placeholder?: string}): JSX.Element {
   const steps = usePaymentSteps();
+  const hasLongAmount = useDraftAmounts().total >= MIN_LONG_TOTAL;
+  const lastVariant = hasLongAmount ? 'captionBold' : 'bodyBold';
   return (
     <View style={styles.summary}>
       {steps.length === 0 && (
@@ -111,7 +121,8 @@ function PaymentSummary({placeholder}: {placeholder?: string}): JSX.Element {
         return (
           <Text
             key={index}
-            variant={isLast ? 'bodyBold' : 'caption'}
+            variant={isLast ? lastVariant : 'caption'}
+            allowFontScaling={!hasLongAmount}
             color={isLast ? 'accent' : 'onBrandMuted'}
             align="right">
             {step}
