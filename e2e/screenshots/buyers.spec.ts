@@ -44,6 +44,7 @@ test('buyer list and detail', async ({
   await capture('buyer-detail-error');
 
   await app.setNetworkMode('Airplane');
+  await page.getByText(t('common.loadsWhenOnline')).last().waitFor();
   await capture('buyer-detail-offline');
   await openBuyerMenu(app, name);
   await capture('buyer-menu-offline');

@@ -53,7 +53,7 @@ export function AmountKeypad({
           isLarge
           isFocused
           isInvalid={error !== undefined}
-          fitLength={11}
+          fitLength={10}
           onPress={() => Keyboard.dismiss()}
         />
         {error !== undefined && (

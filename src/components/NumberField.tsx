@@ -51,11 +51,7 @@ export function NumberField({
         style,
       ]}>
       {isLarge && (
-        <Text
-          variant="caption"
-          color="textMuted"
-          numberOfLines={2}
-          style={styles.label}>
+        <Text variant="caption" color="textMuted" style={styles.label}>
           {label}
         </Text>
       )}

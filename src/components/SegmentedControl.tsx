@@ -61,7 +61,14 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     backgroundColor: colors.brandTint,
   },
-  target: {flex: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs},
+  // The width follows the label, so that a long one does not wrap at a large font scale.
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
   disabled: {opacity: 0.45},
   segment: {flexGrow: 1, justifyContent: 'center', borderRadius: radii.control},
   selected: {

@@ -168,6 +168,7 @@ function NoteInput({
         icon="note-edit-outline"
         returnKeyType="done"
         isInvalid={error !== undefined}
+        frameStyle={styles.noteFrame}
         {...props}
       />
       {error !== undefined && (
@@ -180,8 +181,9 @@ function NoteInput({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
+  row: {flexDirection: 'row', gap: spacing.sm},
   column: {gap: spacing.sm},
   buyerButton: {paddingHorizontal: spacing.sm},
+  noteFrame: {flexGrow: 1},
   fill: {flex: 1},
 });
