@@ -59,7 +59,7 @@ export function SectionBarItem({
         <Icon name={SECTION_ICONS[section]} size={24} color={color} />
       </View>
       <Text
-        variant={isSelected ? 'captionBold' : 'caption'}
+        variant="caption"
         color={color}
         allowFontScaling={false}
         style={styles.label}>
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
   },
   // "Truckloads" must fit a fifth of a 360-point screen.
-  label: {fontSize: 13},
+  label: {fontSize: 13, fontWeight: '500'},
   badge: {
     position: 'absolute',
     top: 2,

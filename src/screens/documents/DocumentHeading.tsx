@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.background,
   },
-  figure: {flex: 1},
-  narrowFigure: {width: '50%'},
+  figure: {flex: 1, justifyContent: 'space-between'},
+  narrowFigure: {width: '50%', justifyContent: 'space-between'},
 });

@@ -61,5 +61,6 @@ export function LineLabelField({
 const styles = StyleSheet.create({
   field: {gap: spacing.sm},
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
-  chip: {flexGrow: 1, flexBasis: '30%', paddingHorizontal: 2},
+  // Three chips fit a row, and a long label widens its chip.
+  chip: {flexGrow: 1, minWidth: '26%', paddingHorizontal: 2},
 });

@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
   action: {flexShrink: 1, gap: 2},
   reason: {flexShrink: 1},
-  button: {minWidth: 128},
+  button: {minWidth: 128, paddingHorizontal: spacing.md},
 });

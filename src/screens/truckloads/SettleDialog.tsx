@@ -54,10 +54,14 @@ export function SettleDialog({
       onClose={onClose}>
       <Card isPadded>
         <DetailRow label={t('truckloads.sales')}>
-          <Amount fen={snapshot.salesTotal} />
+          <Amount fen={snapshot.salesTotal} fitLength={11} />
         </DetailRow>
         <DetailRow label={t('truckloads.lines')}>
-          <Amount fen={linesTotal} color={getSignColor(linesTotal)} />
+          <Amount
+            fen={linesTotal}
+            color={getSignColor(linesTotal)}
+            fitLength={11}
+          />
         </DetailRow>
         <DetailRow label={t('truckloads.netAmount')}>
           <Amount

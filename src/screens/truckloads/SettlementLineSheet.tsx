@@ -38,7 +38,7 @@ export function SettlementLineSheet({
   onClose,
 }: SettlementLineSheetProps): JSX.Element {
   const {t} = useTranslation();
-  const {isLandscape, isShort} = useLayout();
+  const {isPhone, isLandscape, isShort} = useLayout();
   const {queue} = useBusinessServices();
   const [lineId] = useState(() => line?.id ?? generateClientId());
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
@@ -139,6 +139,7 @@ export function SettlementLineSheet({
         <Button
           label={t('common.save')}
           variant="commit"
+          isLarge={!isPhone}
           isLoading={write.isPending}
           disabled={disabledReason !== undefined}
           onPress={saveLine}

@@ -58,15 +58,11 @@ export function TruckloadsScreen({
     <>
       <View style={styles.controls}>
         <View style={styles.row}>
-          <SegmentedControl<StatusFilter>
-            label={t('terms.status')}
-            segments={STATUS_FILTERS.map(value => ({
-              value,
-              label: t(`truckloads.status.${value}`),
-            }))}
-            value={status}
-            onChange={setStatus}
-            style={styles.fill}
+          <SearchField
+            placeholder={t('truckloads.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+            frameStyle={styles.fill}
           />
           <Button
             label={t('truckloads.add')}
@@ -77,10 +73,14 @@ export function TruckloadsScreen({
             onPress={() => setIsFormOpen(true)}
           />
         </View>
-        <SearchField
-          placeholder={t('truckloads.search')}
-          value={searchText}
-          onChangeText={setSearchText}
+        <SegmentedControl<StatusFilter>
+          label={t('terms.status')}
+          segments={STATUS_FILTERS.map(value => ({
+            value,
+            label: t(`truckloads.status.${value}`),
+          }))}
+          value={status}
+          onChange={setStatus}
         />
         {!isOwner && (
           <Text variant="caption" color="textMuted">
@@ -129,8 +129,7 @@ export function TruckloadsScreen({
 const styles = StyleSheet.create({
   controls: {
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
