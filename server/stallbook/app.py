@@ -16,6 +16,7 @@ from stallbook.jobs.schedule import schedule_jobs
 from stallbook.live.listener import run_listener
 from stallbook.live.subscriptions import SubscriptionRegistry
 from stallbook.middleware.body_limit import BodyLimitMiddleware
+from stallbook.middleware.cache_control import CacheControlMiddleware
 from stallbook.middleware.request_log import RequestLogMiddleware
 from stallbook.routers import ROUTERS
 from stallbook.schemas import ErrorResponse
@@ -60,6 +61,7 @@ def create_api() -> FastAPI:
         compresslevel=1,
         exclude_content_types=COMPRESSED_MEDIA_TYPES,
     )
+    app.add_middleware(CacheControlMiddleware)
     app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)

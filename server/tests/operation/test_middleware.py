@@ -99,6 +99,10 @@ def test_each_response_has_its_own_request_id(http_client):
     assert len(request_ids) == 3
 
 
+def test_response_forbids_caching(api):
+    assert api.get("/snapshot").headers["Cache-Control"] == "no-store"
+
+
 def test_request_is_logged_once_without_query_token_or_body(api, server_log):
     api.post("/push-tokens?contact=13800138000", {"token": "device-token"})
 
