@@ -2,6 +2,13 @@ import {randomUUID} from 'node:crypto';
 import path from 'node:path';
 import {ROOT_DIRECTORY} from '../../scripts/serverEnvironment';
 import {MAX_AMOUNT} from '../../src/constants/limits';
+import {
+  getProductTile,
+  recordLumpSale,
+  saveSale,
+  selectBuyer,
+  typeOnSaleKeypad,
+} from '../support/checkout';
 import {PrinterPage} from '../support/PrinterPage';
 import {
   createCreditNote,
@@ -11,6 +18,12 @@ import {
   voidRecord,
 } from '../support/reports';
 import {expect, test} from './fixtures';
+
+const PAPERS = {
+  '58mm': {width: 58},
+  '80mm': {width: 80},
+  '42-column': {width: 80, hasReducedColumns: true},
+};
 
 const TEXTS = {
   zh: {
@@ -79,10 +92,19 @@ async function createRecords(owner, language) {
   };
 }
 
-for (const paperWidth of [58, 80]) {
-  test(`receipts on ${paperWidth} mm paper`, async ({
+/** Starts from Printer Settings. */
+async function selectPaper(app, {width, hasReducedColumns}) {
+  await app.page.getByRole('radio', {name: `${width} mm`}).click();
+  if (hasReducedColumns) {
+    await app.page
+      .getByRole('switch', {name: app.t('printing.paper.reducedColumns')})
+      .click();
+  }
+}
+
+for (const [paperName, paper] of Object.entries(PAPERS)) {
+  test(`receipts on ${paperName} paper`, async ({
     app,
-    page,
     owner,
     language,
     viewport,
@@ -91,6 +113,7 @@ for (const paperWidth of [58, 80]) {
       viewport.width !== 1280,
       'Paper is the same at every screen size',
     );
+    const {buyer, product} = TEXTS[language];
     const printer = new PrinterPage(app);
     let printoutCount = 0;
 
@@ -102,7 +125,7 @@ for (const paperWidth of [58, 80]) {
       await papers.first().screenshot({
         path: path.join(
           ROOT_DIRECTORY,
-          `screenshots/receipt-${paperWidth}mm-${name}/${project.name}.png`,
+          `screenshots/receipt-${paperName}-${name}/${project.name}.png`,
         ),
       });
       await app.getButton('Close dev panel').click();
@@ -111,15 +134,28 @@ for (const paperWidth of [58, 80]) {
     const records = await createRecords(owner, language);
     await app.open(owner);
     await printer.openSettings();
-    await page.getByRole('radio', {name: `${paperWidth} mm`}).click();
+    await selectPaper(app, paper);
     await app.getButton(app.t('printing.testPrint')).click();
     await capturePrintout('test-page');
+    await app.getButton(app.t('common.back')).click();
     for (const [name, record] of Object.entries(records)) {
       await openRecord(app, record);
       await app.getButton(app.t('printing.reprint')).click();
       await capturePrintout(name);
       await app.getButton(app.t('common.back')).click();
     }
+
+    await app.openSection('checkout');
+    await selectBuyer(app, app.t('terms.walkInBuyer'));
+    await printer.getToggle().click();
+    await getProductTile(app, product).click();
+    await typeOnSaleKeypad(app, '12.5');
+    await saveSale(app);
+    await capturePrintout('walk-in');
+
+    await app.setNetworkMode('Airplane');
+    await recordLumpSale(app, buyer, '1256');
+    await capturePrintout('provisional');
   });
 }
 
