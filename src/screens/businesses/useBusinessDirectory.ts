@@ -20,7 +20,7 @@ export function useBusinessDirectory(
   isVisible: boolean,
 ): BusinessDirectory {
   const {storage} = useAppServices();
-  const {data, error, refetch} = useQuery({
+  const {data, dataUpdatedAt, error, refetch} = useQuery({
     queryKey: ['businesses'],
     async queryFn() {
       const [businesses, invites] = await Promise.all([
@@ -43,7 +43,10 @@ export function useBusinessDirectory(
     error,
     async reload() {
       const result = await refetch();
-      return result.isSuccess ? result.data.invites : null;
+      // A request cancelled by sign-out resolves with the previous data.
+      return result.isSuccess && result.dataUpdatedAt !== dataUpdatedAt
+        ? result.data.invites
+        : null;
     },
   };
 }
