@@ -61,7 +61,10 @@ test('sign-in', async ({app, page, capture}) => {
   await exhaustCodeAttempts(app, contact);
   await capture('sign-in-wrong-code');
   await submitCode(app, '123456');
-  await page.getByText(/1[45]:\d\d/).waitFor();
+  await page
+    .getByText(/1[45]:\d\d/)
+    .first()
+    .waitFor();
   await capture('sign-in-cooldown');
 });
 

@@ -1,10 +1,12 @@
 import {useState, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Field} from '../../components/Field';
 import {Notice} from '../../components/Notice';
 import {Text} from '../../components/Text';
+import {spacing} from '../../constants/spacing';
 import {useDisabledReason} from '../../hooks/useDisabledReason';
 import {useLedger} from '../../hooks/useLedger';
 import {ReceiptTextSheet} from './ReceiptTextSheet';
@@ -24,9 +26,9 @@ export function ReceiptTextCard(): JSX.Element {
         <Button
           label={t('common.edit')}
           icon="pencil-outline"
-          variant="plain"
           disabled={disabledReason !== undefined}
           onPress={() => setIsEditing(true)}
+          style={styles.headerButton}
         />
       }>
       {FIELD_NAMES.map(fieldName => (
@@ -43,3 +45,7 @@ export function ReceiptTextCard(): JSX.Element {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  headerButton: {marginVertical: spacing.sm},
+});

@@ -34,7 +34,7 @@ export function RenameBusinessDialog({
           onPress: () => name.validate() && update.submit({name: name.value}),
         },
       ]}>
-      <TextField label={t('businesses.name')} {...name.inputProps} />
+      <TextField label={t('businesses.name')} autoFocus {...name.inputProps} />
     </Dialog>
   );
 }

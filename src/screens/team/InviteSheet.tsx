@@ -73,6 +73,7 @@ export function InviteSheet({onClose}: {onClose(): void}): JSX.Element {
         hint={t('team.contactHint')}
         autoCapitalize="none"
         autoCorrect={false}
+        autoFocus
         inputMode="email"
         {...contact.inputProps}
         error={getContactError()}

@@ -10,14 +10,14 @@ export const businesses = {
   invitedAs: 'Invites you as {{role}}',
   accept: 'Accept',
   emptyTitle: 'Set up your stall',
-  emptyMessage: 'Create your own business, or ask an Owner to invite you.',
+  emptyMessage: 'Create a business, or ask an Owner for an invite.',
   current: 'Current',
   checkInvites: 'Check for invites',
   noInvites: 'No invites for you yet',
   inviteCancelled:
     'This invite was cancelled. Ask the Owner to invite you again.',
   storedOnly:
-    "Couldn't update this list. Businesses already on this device still open.",
+    "Couldn't update this list. You can still open the businesses on this device.",
   removed:
     'You were removed from {{businessName}}. Ask its Owner if you need to get back in.',
   removedUnsynced_one:

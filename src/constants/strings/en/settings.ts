@@ -1,5 +1,5 @@
 export const settings = {
-  printerSummary: 'Printer, paper and receipt text',
+  printerSummary: 'Paper and receipt text',
   memberCount_one: '1 member',
   memberCount_other: '{{count}} members',
   reviewSummary: 'Records not posted',

@@ -19,7 +19,7 @@ export const sync = {
   queueHint:
     "Sent in this order. Don't uninstall the app or clear its data until this list is empty.",
   emptyTitle: 'Nothing is waiting to be sent',
-  emptyMessage: 'Whatever you save without a network is listed here.',
+  emptyMessage: 'Records saved offline are listed here.',
   sent: 'Sent',
   unknownBuyer: 'Unknown buyer',
   entryType: {
