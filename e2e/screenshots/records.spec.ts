@@ -89,7 +89,7 @@ test('sale detail and its actions', async ({
   await app.typeOnKeypad('0', sheet);
   await capture('credit-note-invalid');
   await app.discardSheet(sheet);
-  await sheet.waitFor({state: 'hidden'});
+  await sheet.first().waitFor({state: 'hidden'});
 
   await openDialog(app, t('records.fields.changeTruckload'));
   await capture('record-truckload');
