@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
   },
   compactIconCircle: {width: 56, height: 56, marginBottom: 0},
-  message: {maxWidth: 360},
+  message: {maxWidth: 400},
   actions: {
     minWidth: 160,
     maxWidth: '100%',

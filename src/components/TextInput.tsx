@@ -79,7 +79,12 @@ export function TextInput({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multiline, style]}
+        style={[
+          styles.input,
+          Boolean(accessory) && styles.inputBeforeAccessory,
+          props.multiline && styles.multiline,
+          style,
+        ]}
         {...props}
       />
       {accessory}
@@ -119,6 +124,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  inputBeforeAccessory: {paddingRight: 0},
   multiline: {
     minHeight: 72,
     paddingVertical: spacing.md,

@@ -5,6 +5,7 @@ import {Chip} from '../../components/Chip';
 import {Text} from '../../components/Text';
 import {TextInput} from '../../components/TextInput';
 import {spacing} from '../../constants/spacing';
+import {useLayout} from '../../hooks/useLayout';
 import {STANDARD_LABELS} from '../../ledger/settlementLines';
 import type {SettlementLineForm} from './useSettlementLineForm';
 
@@ -19,6 +20,7 @@ export function LineLabelField({
   isLocked,
 }: LineLabelFieldProps): JSX.Element {
   const {t} = useTranslation();
+  const {isPhone} = useLayout();
   const {error, ...inputProps} = form.typedLabel.inputProps;
   return (
     <View style={styles.field}>
@@ -41,7 +43,7 @@ export function LineLabelField({
               Keyboard.dismiss();
               form.selectLabel(label);
             }}
-            style={styles.chip}
+            style={isPhone ? styles.phoneChip : styles.chip}
           />
         ))}
       </View>
@@ -61,6 +63,7 @@ export function LineLabelField({
 const styles = StyleSheet.create({
   field: {gap: spacing.sm},
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
-  // Three chips fit a row, and a long label widens its chip.
-  chip: {flexGrow: 1, minWidth: '26%', paddingHorizontal: 2},
+  chip: {flexGrow: 1, flexBasis: '30%'},
+  // A long label widens its chip, because a third of the row is too narrow at a large font scale.
+  phoneChip: {flexGrow: 1, minWidth: '26%', paddingHorizontal: 2},
 });

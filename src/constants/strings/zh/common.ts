@@ -25,7 +25,7 @@ export const common: ChineseStrings<typeof english> = {
   ownerOnly: '只有老板能操作',
   retry: '重试',
   save: '保存',
-  searchBuyers: '姓名、拼音首字母或电话',
+  searchBuyers: '姓名、拼音或电话',
   switchBusiness: '切换档口',
   keypad: {
     backspace: '退格',

@@ -89,11 +89,15 @@ export function SaleForm({notice, saveControls}: SaleFormProps): JSX.Element {
             isPortraitTablet && styles.portraitPane,
             isLandscape && [styles.landscapePane, {width: paymentPaneWidth}],
           ]}>
-          {isPhone ? (
-            !isTotalOnly && <PhonePayment />
-          ) : (
-            <ScrollView style={styles.fill} contentContainerStyle={gapStyle}>
-              {!isTotalOnly && <TabletPayment />}
+          {isPhone && !isTotalOnly && <PhonePayment />}
+          {!isPhone && !isTotalOnly && (
+            <ScrollView
+              style={styles.fill}
+              contentContainerStyle={[
+                gapStyle,
+                isPortraitTablet && styles.portraitPayment,
+              ]}>
+              <TabletPayment />
             </ScrollView>
           )}
           <View style={[gapStyle, isPortraitTablet && styles.portraitKeys]}>
@@ -112,10 +116,19 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   gap: {gap: spacing.sm},
   smallGap: {gap: spacing.xs},
-  paymentPane: {padding: spacing.md, backgroundColor: colors.background},
+  paymentPane: {
+    justifyContent: 'center',
+    padding: spacing.md,
+    backgroundColor: colors.background,
+  },
   phonePane: {paddingVertical: spacing.sm},
   densePhonePane: {paddingVertical: spacing.xs},
   portraitPane: {flexDirection: 'row', gap: spacing.lg},
+  portraitPayment: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingBottom: spacing.md,
+  },
   portraitKeys: {width: '52%'},
   landscapePane: {borderLeftWidth: 1, borderColor: colors.divider},
 });

@@ -83,14 +83,13 @@ export function TruckloadChips(): JSX.Element | null {
                 <Text
                   variant="captionBold"
                   color={isSelected ? 'onBrand' : 'brand'}
-                  align="center"
                   numberOfLines={1}>
                   {truckload.plate}
                 </Text>
                 <Text
                   variant="caption"
                   color={isSelected ? 'onBrandMuted' : 'textMuted'}
-                  align="center"
+                  allowFontScaling={hasTableLayout}
                   numberOfLines={1}>
                   {truckload.supplier}
                 </Text>
