@@ -5,11 +5,11 @@ import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../constants/colors';
 import {radii, spacing} from '../constants/spacing';
-import {useCanPresentModal} from '../hooks/useCanPresentModal';
 import {Button, type ButtonProps} from './Button';
 import {Notice} from './Notice';
 import {Text} from './Text';
 import {IsInSheetContext} from './TextInput';
+import {useCanPresentModal} from './useCanPresentModal';
 
 const FADE_DURATION_MS = 120;
 

@@ -17,8 +17,8 @@ import {
 import {colors} from '../constants/colors';
 import {radii, sizes, spacing} from '../constants/spacing';
 import {FONT_FAMILY, MAX_FONT_SCALE, typography} from '../constants/typography';
-import {useTypedText} from '../hooks/useTypedText';
 import {Icon, type IconName} from './Icon';
+import {useTypedText} from './useTypedText';
 
 /** A sheet rises above the keyboard only for its own kind of input. */
 export const IsInSheetContext = createContext(false);

@@ -2,9 +2,9 @@ import {useMutation} from '@tanstack/react-query';
 import type {AxiosProgressEvent} from 'axios';
 import {useRef, useState} from 'react';
 import type {StallbookApi} from '../api/generated';
+import {MODAL_DISMISSAL_MS} from '../components/useCanPresentModal';
 import {LARGE_TRANSFER_TIMEOUT_MS} from '../constants/limits';
 import {sleep} from '../utils/timers';
-import {MODAL_DISMISSAL_MS} from './useCanPresentModal';
 import {useAppServices, useBusinessServices} from './useServices';
 
 const XLSX_MIME_TYPE =

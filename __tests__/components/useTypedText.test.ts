@@ -1,5 +1,5 @@
 import {act, renderHook} from '@testing-library/react-native';
-import {useTypedText} from '../../src/hooks/useTypedText';
+import {useTypedText} from '../../src/components/useTypedText';
 
 function typeTexts(...texts) {
   const hook = renderHook(useTypedText, {initialProps: ''});

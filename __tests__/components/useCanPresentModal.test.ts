@@ -2,7 +2,7 @@ import {act, renderHook} from '@testing-library/react-native';
 import {
   MODAL_DISMISSAL_MS,
   useCanPresentModal,
-} from '../../src/hooks/useCanPresentModal';
+} from '../../src/components/useCanPresentModal';
 
 jest.useFakeTimers();
 
