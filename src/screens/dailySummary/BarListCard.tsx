@@ -71,7 +71,7 @@ export function BarListCard({
 const styles = StyleSheet.create({
   item: {gap: spacing.xs},
   labels: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  label: {flex: 1},
+  label: {flex: 1, minWidth: 0},
   track: {borderRadius: radii.full, backgroundColor: colors.neutralTint},
   bar: {height: 6, borderRadius: radii.full},
 });

@@ -26,7 +26,9 @@ export function AccountSection({userId}: {userId: string}): JSX.Element {
             <Text variant="caption" color="textMuted">
               {t('settings.signedInAs')}
             </Text>
-            <Text variant="bodyBold">{formatPhone(contact)}</Text>
+            <Text variant="bodyBold" numberOfLines={1}>
+              {formatPhone(contact)}
+            </Text>
           </View>
           <Button
             label={t('settings.signOut.action')}
@@ -43,7 +45,11 @@ export function AccountSection({userId}: {userId: string}): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  section: {gap: spacing.md, padding: spacing.lg},
+  section: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
   account: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   contact: {flex: 1},
 });

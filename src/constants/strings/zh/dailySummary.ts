@@ -34,7 +34,7 @@ export const dailySummary: ChineseStrings<typeof english> = {
     balanced: '对上了',
     count: '点现金',
     recount: '重新点',
-    hint: '不要算开市前备的零钱。点的数只存在本机。',
+    hint: '不要算开市前备的零钱。点的数只保存在本机。',
   },
   chart: {
     title: '近 30 天销售额',

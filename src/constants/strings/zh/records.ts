@@ -3,7 +3,7 @@ import type {ChineseStrings} from '../types';
 
 export const records: ChineseStrings<typeof english> = {
   title: '单据详情',
-  unsyncedNotice: '已存在本机，同步后换成正式单号。',
+  unsyncedNotice: '已保存在本机，同步后换成正式单号。',
   summaryNotice: '没有网络，联网后显示这张单的全部内容。',
   voidNotice: '已作废，不计入任何合计。原因：{{reason}}',
   missingTitle: '账本里没有这张单',
