@@ -243,3 +243,20 @@ test('the draft survives rotation and a restart', async ({
   await saveSale(app);
   await expectLatestSale(owner, {buyerId: buyer.id, total: 2_400});
 });
+
+test('scrolling the tiles reaches the least recent buyer', async ({
+  app,
+  page,
+  owner,
+}) => {
+  for (let number = 1; number <= 120; number += 1) {
+    await owner.createBuyer(`Shop ${number}`);
+  }
+  await app.open(owner);
+  await getBuyerTile(app, 'Shop 120').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5_000);
+    expect(await getBuyerTile(app, 'Shop 1').isVisible()).toBe(true);
+  }).toPass();
+});

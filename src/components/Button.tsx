@@ -1,4 +1,4 @@
-import type {JSX, ReactNode} from 'react';
+import {memo, type JSX, type ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {colors, type ColorName} from '../constants/colors';
 import {radii, sizes, spacing} from '../constants/spacing';
@@ -42,7 +42,7 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   accessory?: ReactNode;
 }
 
-export function Button({
+export const Button = memo(function ButtonView({
   label,
   icon,
   isIconOnly = false,
@@ -90,7 +90,7 @@ export function Button({
       {accessory}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type {JSX} from 'react';
+import {memo, type JSX} from 'react';
 import {colors, type ColorName} from '../constants/colors';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -13,7 +13,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({
+export const Icon = memo(function IconView({
   name,
   size = 22,
   color = 'text',
@@ -26,4 +26,4 @@ export function Icon({
       color={colors[color]}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type {JSX} from 'react';
+import {memo, type JSX} from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -18,7 +18,8 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({
+/** Memoized, because most of a component's labels stay the same when it renders again. */
+export const Text = memo(function TextView({
   variant = 'body',
   color = 'text',
   align,
@@ -32,15 +33,22 @@ export function Text({
       style={[
         styles.text,
         variantStyles[variant],
-        {color: colors[color], textAlign: align},
+        colorStyles[color],
+        align && {textAlign: align},
         style,
       ]}
       {...props}
     />
   );
-}
+});
 
 const variantStyles = StyleSheet.create(typography);
+
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, {color}]),
+  ),
+);
 
 const styles = StyleSheet.create({
   text: {fontFamily: FONT_FAMILY, fontVariant: ['tabular-nums']},

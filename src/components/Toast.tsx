@@ -11,6 +11,9 @@ type ToastType = 'success' | 'error';
 
 const VISIBILITY_MS = {success: 2_500, error: 5_000};
 
+// On Android every frame of this runs in JavaScript, and the default spring lasts into the next sale.
+const ANIMATION_CONFIG = {type: 'timing', duration: 150} as const;
+
 const TOAST_CONFIG: ToastConfig = {
   success: ({text1}) => <ToastBody type="success" message={text1} />,
   error: ({text1}) => <ToastBody type="error" message={text1} />,
@@ -33,6 +36,7 @@ export function ToastHost(): JSX.Element {
       <ToastMessage
         config={TOAST_CONFIG}
         swipeable={false}
+        animationConfig={ANIMATION_CONFIG}
         topOffset={insets.top + spacing.xs}
       />
     </View>

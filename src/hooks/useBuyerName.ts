@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {useBuyer} from './useLedger';
+import {findBuyer, useLedgerState} from './useLedger';
 
 /** A null `buyerId` is the walk-in buyer, and an undefined one has not been chosen. */
 export function useBuyerName(buyerId: string | null | undefined): string {
   const {t} = useTranslation();
-  const buyer = useBuyer(buyerId);
+  const name = useLedgerState(state => findBuyer(state, buyerId)?.name);
   if (buyerId === undefined) {
     return t('checkout.buyers.notChosen');
   }
-  return buyerId === null ? t('terms.walkInBuyer') : (buyer?.name ?? '');
+  return buyerId === null ? t('terms.walkInBuyer') : (name ?? '');
 }

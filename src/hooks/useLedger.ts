@@ -24,12 +24,19 @@ export function useLedger<Selected>(
 }
 
 /** Follows the id of a merged duplicate to the existing buyer. */
+export function findBuyer(
+  {view, buyerIdMappings}: LedgerState,
+  buyerId: string | null | undefined,
+): BuyerAccount | undefined {
+  return buyerId
+    ? view?.buyers.get(buyerIdMappings[buyerId] ?? buyerId)
+    : undefined;
+}
+
 export function useBuyer(
   buyerId: string | null | undefined,
 ): BuyerAccount | undefined {
-  return useLedgerState(({view, buyerIdMappings}) =>
-    buyerId ? view?.buyers.get(buyerIdMappings[buyerId] ?? buyerId) : undefined,
-  );
+  return useLedgerState(state => findBuyer(state, buyerId));
 }
 
 export function useMember(

@@ -14,24 +14,22 @@ export function reconcileRecentBuyers(
   recentBuyers: readonly RecentBuyer[],
   buyers: ReadonlyMap<string, BuyerAccount>,
 ): readonly RecentBuyer[] {
-  const orderedIds = new Set([
-    ...recentBuyers.map(buyer => buyer.id),
-    ...buyers.keys(),
-  ]);
-  const currentBuyers = [...orderedIds]
+  const activeBuyers = [...buyers.values()].filter(buyer => !buyer.deleted);
+  const isUnchanged =
+    activeBuyers.length === recentBuyers.length &&
+    recentBuyers.every(({id, name, phone}) => {
+      const buyer = buyers.get(id);
+      return buyer?.name === name && buyer.phone === phone && !buyer.deleted;
+    });
+  if (isUnchanged) {
+    return recentBuyers;
+  }
+  const orderedIds = new Set(
+    [...recentBuyers, ...activeBuyers].map(({id}) => id),
+  );
+  return [...orderedIds]
     .map(id => buyers.get(id))
     .filter((buyer): buyer is BuyerAccount => buyer?.deleted === false);
-  const isUnchanged =
-    currentBuyers.length === recentBuyers.length &&
-    currentBuyers.every(({id, name, phone}, index) => {
-      const previous = recentBuyers[index];
-      return (
-        id === previous?.id &&
-        name === previous.name &&
-        phone === previous.phone
-      );
-    });
-  return isUnchanged ? recentBuyers : currentBuyers;
 }
 
 /** Moves a buyer to the front. One who is already near it stays, so that regulars keep their tile. */

@@ -1,13 +1,21 @@
 import {pinyin} from 'pinyin-pro';
 import {normalizeName} from '../ledger/names';
+import {sleep} from './timers';
 
 /** The spellings of one character: itself, then each of its pinyin readings. */
 type Spellings = string[];
 
+interface IndexedName {
+  characters: Spellings[];
+  /** The first letter of every spelling. A name cannot match a query that starts with another. */
+  initials: string;
+}
+
+const INDEX_BATCH_SIZE = 250;
 const HAN_CHARACTER = /[\u3400-\u9fff]/;
 
 const spellingsByCharacter = new Map<string, Spellings>();
-const spellingsByName = new Map<string, Spellings[]>();
+const indexedNames = new Map<string, IndexedName>();
 
 function getCharacterSpellings(character: string): Spellings {
   let spellings = spellingsByCharacter.get(character);
@@ -27,13 +35,32 @@ function getCharacterSpellings(character: string): Spellings {
   return spellings;
 }
 
-function getNameSpellings(name: string): Spellings[] {
-  let spellings = spellingsByName.get(name);
-  if (!spellings) {
-    spellings = [...normalizeQuery(name)].map(getCharacterSpellings);
-    spellingsByName.set(name, spellings);
+function indexName(name: string): IndexedName {
+  let indexedName = indexedNames.get(name);
+  if (!indexedName) {
+    const characters = [...normalizeQuery(name)].map(getCharacterSpellings);
+    const initials = characters
+      .flat()
+      .map(spelling => spelling[0])
+      .join('');
+    indexedName = {characters, initials};
+    indexedNames.set(name, indexedName);
   }
-  return spellings;
+  return indexedName;
+}
+
+/** Indexes `names` ahead of the first search, in batches that let input through. */
+export async function prepareSearch(
+  names: readonly string[],
+  signal: AbortSignal,
+): Promise<void> {
+  for (let offset = 0; offset < names.length; offset += INDEX_BATCH_SIZE) {
+    await sleep(0, signal);
+    if (signal.aborted) {
+      return;
+    }
+    names.slice(offset, offset + INDEX_BATCH_SIZE).forEach(indexName);
+  }
 }
 
 /** Pinyin keyboards separate uncommitted syllables with spaces or apostrophes. */
@@ -63,6 +90,13 @@ function matchesFrom(
   return false;
 }
 
+function findMatchIndex(name: string, query: string): number {
+  const {characters, initials} = indexName(name);
+  return initials.includes(query.charAt(0))
+    ? characters.findIndex((_, index) => matchesFrom(characters, index, query))
+    : -1;
+}
+
 /**
  * Filters by characters, pinyin, pinyin initials or phone digits.
  * Names that start with the query come first; otherwise `items` keep their order.
@@ -81,10 +115,7 @@ export function searchByName<Item>(
   const prefixMatches: Item[] = [];
   const otherMatches: Item[] = [];
   for (const item of items) {
-    const characters = getNameSpellings(getName(item));
-    const matchIndex = characters.findIndex((_, index) =>
-      matchesFrom(characters, index, query),
-    );
+    const matchIndex = findMatchIndex(getName(item), query);
     if (matchIndex === 0) {
       prefixMatches.push(item);
     } else if (

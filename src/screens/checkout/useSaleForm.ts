@@ -1,8 +1,8 @@
 import {createContext, useContext} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
-import {useBuyer} from '../../hooks/useLedger';
 import {useLayout} from '../../hooks/useLayout';
+import {findBuyer, useBuyer, useLedgerState} from '../../hooks/useLedger';
 import {useBusinessServices} from '../../hooks/useServices';
 import {getBuyerBeforeCorrection} from '../../ledger/corrections';
 import {
@@ -50,8 +50,13 @@ export function useDraftBuyer(): BuyerAccount | undefined {
 
 export function useAvailableDeposit(): number {
   const correction = useCorrection();
-  const depositBalance = useDraftBuyer()?.depositBalance ?? 0;
-  return isOpeningDebtEdit(correction) ? 0 : depositBalance;
+  const buyerId = useSaleForm(({draft}) => draft.buyerId);
+  return useLedgerState(state => {
+    const buyer = findBuyer(state, buyerId);
+    return buyer && !isOpeningDebtEdit(correction)
+      ? getBuyerBeforeCorrection(buyer, correction).depositBalance
+      : 0;
+  });
 }
 
 /** A phone shows paid now, deposit and note while paid now has the keypad's focus. */

@@ -1,5 +1,13 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {memo, useCallback, useEffect, useMemo, useRef, type JSX} from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type JSX,
+} from 'react';
 import {StyleSheet} from 'react-native';
 import {spacing} from '../../../constants/spacing';
 import type {RecentBuyer} from '../../../ledger/recentBuyers';
@@ -11,6 +19,9 @@ interface GridItem {
 
 /** In points. Short, because a search keystroke renders every mounted tile. */
 const DRAW_DISTANCE = 100;
+
+/** The list calculates a layout for every item that it is given, so it gets them in pages. */
+const PAGE_BUYER_COUNT = 100;
 
 const WALK_IN_ITEMS: GridItem[] = [{id: null}];
 
@@ -32,10 +43,11 @@ export const BuyerGrid = memo(function BuyerGridView({
   onSelect,
 }: BuyerGridProps): JSX.Element {
   const listRef = useRef<FlashListRef<GridItem>>(null);
-  const items = useMemo<readonly GridItem[]>(
-    () => (hasWalkIn ? WALK_IN_ITEMS.concat(buyers) : buyers),
-    [buyers, hasWalkIn],
-  );
+  const [pageCount, setPageCount] = useState(1);
+  const items = useMemo<readonly GridItem[]>(() => {
+    const listedBuyers = buyers.slice(0, pageCount * PAGE_BUYER_COUNT);
+    return hasWalkIn ? WALK_IN_ITEMS.concat(listedBuyers) : listedBuyers;
+  }, [buyers, hasWalkIn, pageCount]);
   const renderTile = useCallback(
     ({item}: {item: GridItem}) => (
       <BuyerTile buyerId={item.id} onPress={onSelect} />
@@ -49,6 +61,12 @@ export const BuyerGrid = memo(function BuyerGridView({
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [firstBuyerId, hasWalkIn]);
 
+  function addPage(): void {
+    if (buyers.length > pageCount * PAGE_BUYER_COUNT) {
+      setPageCount(pageCount + 1);
+    }
+  }
+
   return (
     <FlashList
       ref={listRef}
@@ -58,6 +76,8 @@ export const BuyerGrid = memo(function BuyerGridView({
       drawDistance={DRAW_DISTANCE}
       keyExtractor={getItemKey}
       renderItem={renderTile}
+      onEndReached={addPage}
+      onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={styles.content}

@@ -1,12 +1,8 @@
-import {useCallback, useState, type JSX} from 'react';
+import {startTransition, useCallback, useState, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
-import {SearchField} from '../../../components/SearchField';
-import {Text} from '../../../components/Text';
 import {colors} from '../../../constants/colors';
-import {spacing} from '../../../constants/spacing';
 import {useBuyerSearch} from '../../../hooks/useBuyerSearch';
 import {selectBuyer} from '../../../store/draftActions';
 import {BuyerFormSheet} from '../../buyers/BuyerFormSheet';
@@ -14,6 +10,7 @@ import {BuyerChangeDialog} from '../sheets/BuyerChangeDialog';
 import {useCheckoutLayout} from '../useCheckoutLayout';
 import {useFormStore, useSaleForm} from '../useSaleForm';
 import {BuyerGrid} from './BuyerGrid';
+import {BuyerSearchHeader} from './BuyerSearchHeader';
 import {DraftBars} from './DraftBars';
 import {LastRecordBar} from './LastRecordBar';
 import {useRecentBuyers} from './useRecentBuyers';
@@ -33,14 +30,14 @@ export function BuyerPane({onDraftOpened}: BuyerPaneProps): JSX.Element {
   const {buyers, promoteBuyer} = useRecentBuyers();
   const matches = useBuyerSearch(buyers, query);
   const isFiltered = matches !== buyers;
-  const isNarrow = buyerColumnCount === 1;
 
   const handleSelect = useCallback(
     (buyerId: string | null) => {
       Keyboard.dismiss();
       setQuery('');
       if (isFiltered && buyerId !== null) {
-        promoteBuyer(buyerId);
+        // Low priority like the cleared search, so that the tiles change once, after the form.
+        startTransition(() => promoteBuyer(buyerId));
       }
       selectBuyer(store, buyerId);
       if (!store.getState().buyerChange) {
@@ -49,19 +46,8 @@ export function BuyerPane({onDraftOpened}: BuyerPaneProps): JSX.Element {
     },
     [isFiltered, onDraftOpened, promoteBuyer, store],
   );
+  const openBuyerForm = useCallback(() => setIsAddingBuyer(true), []);
 
-  const addAction = {
-    icon: 'account-plus-outline',
-    onPress: () => setIsAddingBuyer(true),
-  } as const;
-  const addButton = (
-    <Button
-      {...addAction}
-      label={t('buyers.add')}
-      isIconOnly
-      variant="primary"
-    />
-  );
   const emptyState = isFiltered ? (
     <EmptyState
       icon="account-search-outline"
@@ -69,7 +55,7 @@ export function BuyerPane({onDraftOpened}: BuyerPaneProps): JSX.Element {
       actions={[
         {
           label: t('checkout.buyers.addNamed', {name: query.trim()}),
-          onPress: addAction.onPress,
+          onPress: openBuyerForm,
         },
       ]}
     />
@@ -79,7 +65,11 @@ export function BuyerPane({onDraftOpened}: BuyerPaneProps): JSX.Element {
       title={t('checkout.buyers.addFirst')}
       message={t('checkout.buyers.addFirstMessage')}
       actions={[
-        {...addAction, label: t('buyers.add')},
+        {
+          label: t('buyers.add'),
+          icon: 'account-plus-outline',
+          onPress: openBuyerForm,
+        },
         {
           label: t('checkout.buyers.walkInSale'),
           onPress: () => handleSelect(null),
@@ -94,30 +84,12 @@ export function BuyerPane({onDraftOpened}: BuyerPaneProps): JSX.Element {
       aria-label={t('checkout.buyers.recent')}
       style={styles.pane}>
       {(buyers.length > 0 || isFiltered) && (
-        <View style={styles.header}>
-          <View style={styles.row}>
-            <SearchField
-              aria-label={t('common.searchBuyers')}
-              placeholder={t(
-                isNarrow ? 'checkout.buyers.search' : 'common.searchBuyers',
-              )}
-              value={query}
-              onChangeText={setQuery}
-              frameStyle={styles.fill}
-            />
-            {!isNarrow && addButton}
-          </View>
-          <View style={styles.row}>
-            <Text variant="caption" color="textMuted" style={styles.fill}>
-              {t(
-                isFiltered
-                  ? 'checkout.buyers.matches'
-                  : 'checkout.buyers.recent',
-              )}
-            </Text>
-            {isNarrow && addButton}
-          </View>
-        </View>
+        <BuyerSearchHeader
+          query={query}
+          isNarrow={buyerColumnCount === 1}
+          onQueryChange={setQuery}
+          onAddPress={openBuyerForm}
+        />
       )}
       {matches.length > 0 ? (
         <BuyerGrid
@@ -157,8 +129,5 @@ export function BuyerPane({onDraftOpened}: BuyerPaneProps): JSX.Element {
 
 const styles = StyleSheet.create({
   pane: {flex: 1, backgroundColor: colors.surface},
-  header: {gap: spacing.sm, padding: spacing.md, paddingBottom: spacing.xs},
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  fill: {flex: 1},
   emptyContent: {flexGrow: 1},
 });

@@ -30,6 +30,14 @@ export const BuyerTile = memo(function BuyerTileView({
   const hasSuspendedDraft = useSaleForm(({suspendedDrafts}) =>
     suspendedDrafts.some(draft => draft.buyerId === buyerId),
   );
+  const balanceText = (
+    <Text
+      variant="caption"
+      color={isSelected ? 'accent' : balance.color}
+      style={styles.balance}>
+      {balance.text}
+    </Text>
+  );
   return (
     <Touchable
       onPress={() => onPress(buyerId)}
@@ -41,17 +49,14 @@ export const BuyerTile = memo(function BuyerTileView({
         style={styles.name}>
         {name}
       </Text>
-      <View style={styles.statusRow}>
-        <Text
-          variant="caption"
-          color={isSelected ? 'accent' : balance.color}
-          style={styles.balance}>
-          {balance.text}
-        </Text>
-        {hasSuspendedDraft && (
+      {hasSuspendedDraft ? (
+        <View style={styles.statusRow}>
+          {balanceText}
           <Badge label={t('checkout.drafts.suspended')} tone="warning" />
-        )}
-      </View>
+        </View>
+      ) : (
+        balanceText
+      )}
     </Touchable>
   );
 });

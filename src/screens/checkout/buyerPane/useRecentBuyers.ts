@@ -6,6 +6,7 @@ import {
   reconcileRecentBuyers,
   type RecentBuyer,
 } from '../../../ledger/recentBuyers';
+import {prepareSearch} from '../../../utils/search';
 
 interface RecentBuyers {
   buyers: readonly RecentBuyer[];
@@ -15,14 +16,24 @@ interface RecentBuyers {
 /** The order of the tiles. It is sorted once; after that only this device's own use changes it. */
 export function useRecentBuyers(): RecentBuyers {
   const {ledgerStore, checkout} = useBusinessServices();
-  const [buyers, setBuyers] = useState<readonly RecentBuyer[]>(() =>
+  const [initialBuyers] = useState<readonly RecentBuyer[]>(() =>
     sortBuyersByActivity(ledgerStore.getState().view?.buyers ?? new Map()),
   );
+  const [buyers, setBuyers] = useState(initialBuyers);
   const promoteBuyer = useCallback(
     (buyerId: string) =>
       setBuyers(current => promoteRecentBuyer(current, buyerId)),
     [],
   );
+
+  useEffect(() => {
+    const controller = new AbortController();
+    prepareSearch(
+      initialBuyers.map(({name}) => name),
+      controller.signal,
+    );
+    return () => controller.abort();
+  }, [initialBuyers]);
 
   useEffect(() => {
     function reconcileBuyers(): void {

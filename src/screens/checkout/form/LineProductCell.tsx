@@ -1,14 +1,12 @@
-import type {JSX} from 'react';
+import type {JSX, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Amount} from '../../../components/Amount';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {colors} from '../../../constants/colors';
 import {radii, sizes, spacing} from '../../../constants/spacing';
 import {useLedger} from '../../../hooks/useLedger';
-import {calculateDraftLineAmount} from '../../../ledger/draftAmounts';
 import {formatMoney} from '../../../ledger/money';
 import {findNewerPrice} from '../../../ledger/productChoices';
 import {calculateWeights, formatQuantity} from '../../../ledger/quantity';
@@ -18,41 +16,35 @@ import {useDraftBuyer, useFormStore, useSaleForm} from '../useSaleForm';
 
 interface LineProductCellProps {
   lineId: string;
-  hasAmount: boolean;
+  /** Shown below the product, in a row that has no column for it. */
+  amount: ReactNode;
 }
 
 /** A line's product and weights. While it suggests a newer price, the whole cell applies it. */
 export function LineProductCell({
   lineId,
-  hasAmount,
-}: LineProductCellProps): JSX.Element | null {
+  amount,
+}: LineProductCellProps): JSX.Element {
   const {t} = useTranslation();
   const store = useFormStore();
   const buyer = useDraftBuyer();
-  const line = useSaleForm(({draft}) => findLine(draft, lineId));
-  const isFocused = useSaleForm(({focus}) => focus.lineId === lineId);
-  const newerPrice = useLedger(({productPrices}) =>
-    isFocused && line && buyer
-      ? findNewerPrice(line, buyer.lastPrices, productPrices)
-      : undefined,
-  );
-  if (!line) {
-    return null;
-  }
-  const weights = line.weighing && calculateWeights(line.weighing);
+  const businessPrices = useLedger(view => view.productPrices);
+  // Separate fields rather than the line, which changes with every digit of its quantity.
+  const product = useSaleForm(({draft}) => findLine(draft, lineId)?.product);
+  const weighing = useSaleForm(({draft}) => findLine(draft, lineId)?.weighing);
+  const newerPrice = useSaleForm(({draft, focus}) => {
+    const line = findLine(draft, lineId);
+    return focus.lineId === lineId && line && buyer
+      ? findNewerPrice(line, buyer.lastPrices, businessPrices)
+      : undefined;
+  });
+  const weights = weighing && calculateWeights(weighing);
   const details = (
     <>
-      <Text variant={hasAmount ? 'bodyBold' : 'rowTitle'} numberOfLines={1}>
-        {line.product}
+      <Text variant={amount ? 'bodyBold' : 'rowTitle'} numberOfLines={1}>
+        {product}
       </Text>
-      {hasAmount && (
-        <Amount
-          fen={calculateDraftLineAmount(line)}
-          variant="caption"
-          color="textMuted"
-          fitLength={13}
-        />
-      )}
+      {amount}
       {weights && (
         <Text variant="caption" color="textMuted" numberOfLines={1}>
           {t('checkout.lines.weights', {
@@ -70,8 +62,8 @@ export function LineProductCell({
   return (
     <Touchable
       aria-label={t('checkout.lines.useNewerPrice', {price})}
-      accessibilityValue={{text: line.product}}
-      onPress={() => setLinePrice(store, line.id, newerPrice)}
+      accessibilityValue={{text: product}}
+      onPress={() => setLinePrice(store, lineId, newerPrice)}
       style={styles.cell}>
       {details}
       <View style={styles.suggestion}>

@@ -33,16 +33,17 @@ export const LineRow = memo(function LineRowView({
   const {t} = useTranslation();
   const store = useFormStore();
   const product = useSaleForm(({draft}) => findLine(draft, lineId)?.product);
+  const amount = <LineAmount lineId={lineId} isTable={isTable} />;
   return (
     <View
       ref={ref}
       role="group"
       aria-label={product}
       style={[styles.row, isTable && styles.tableRow]}>
-      <LineProductCell lineId={lineId} hasAmount={!isTable} />
+      <LineProductCell lineId={lineId} amount={!isTable && amount} />
       <QuantityField lineId={lineId} isTable={isTable} />
       <PriceField lineId={lineId} isTable={isTable} />
-      {isTable && <AmountCell lineId={lineId} />}
+      {isTable && amount}
       <Button
         label={t('checkout.lines.remove', {product})}
         icon="close"
@@ -104,16 +105,19 @@ function PriceField({lineId, isTable}: LineCellProps): JSX.Element {
   );
 }
 
-function AmountCell({lineId}: {lineId: string}): JSX.Element {
+function LineAmount({lineId, isTable}: LineCellProps): JSX.Element {
   const line = useSaleForm(({draft}) => findLine(draft, lineId));
-  return (
+  const fen = line ? calculateDraftLineAmount(line) : 0;
+  return isTable ? (
     <Amount
-      fen={line ? calculateDraftLineAmount(line) : 0}
+      fen={fen}
       hasSymbol={false}
       align="right"
       fitLength={10}
       style={styles.amountColumn}
     />
+  ) : (
+    <Amount fen={fen} variant="caption" color="textMuted" fitLength={13} />
   );
 }
 

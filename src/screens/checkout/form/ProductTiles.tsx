@@ -17,21 +17,21 @@ import {ProductTile} from './ProductTile';
 const GRID_TILE_COUNT = 7;
 const ROW_TILE_COUNT = 10;
 
+/** Tiles are keyed by position, so that another buyer updates them instead of mounting new ones. */
 export function ProductTiles(): JSX.Element {
-  const buyerId = useSaleForm(({draft}) => draft.buyerId);
-  return <BuyerProductTiles key={String(buyerId)} />;
-}
-
-function BuyerProductTiles(): JSX.Element {
   const {t} = useTranslation();
   const {hasTableLayout} = useCheckoutLayout();
   const store = useFormStore();
+  const buyerId = useSaleForm(({draft}) => draft.buyerId);
   const buyerPrices = useDraftBuyer()?.lastPrices ?? [];
   const businessPrices = useLedger(view => view.productPrices);
   const prices = combinePrices(buyerPrices, businessPrices);
   // Another device's sale may append a tile, but never moves or reprices one under a finger.
-  const [initialPrices] = useState(prices);
-  const tilePrices = combinePrices(initialPrices, prices).slice(
+  const [initial, setInitial] = useState({buyerId, prices});
+  if (initial.buyerId !== buyerId) {
+    setInitial({buyerId, prices});
+  }
+  const tilePrices = combinePrices(initial.prices, prices).slice(
     0,
     hasTableLayout ? GRID_TILE_COUNT : ROW_TILE_COUNT,
   );
@@ -62,8 +62,8 @@ function BuyerProductTiles(): JSX.Element {
         )}
       </Text>
       <View style={styles.grid}>
-        {tilePrices.map(price => (
-          <View key={price.product} style={styles.gridCell}>
+        {tilePrices.map((price, index) => (
+          <View key={index} style={styles.gridCell}>
             <ProductTile
               price={price}
               onPress={addProduct}
@@ -87,12 +87,8 @@ function BuyerProductTiles(): JSX.Element {
           horizontal
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.row}>
-          {tilePrices.map(price => (
-            <ProductTile
-              key={price.product}
-              price={price}
-              onPress={addProduct}
-            />
+          {tilePrices.map((price, index) => (
+            <ProductTile key={index} price={price} onPress={addProduct} />
           ))}
         </ScrollView>
       )}

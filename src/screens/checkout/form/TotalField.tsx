@@ -1,4 +1,4 @@
-import type {JSX} from 'react';
+import {memo, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount} from '../../../components/Amount';
@@ -59,7 +59,11 @@ export function TotalField({isCompact}: {isCompact: boolean}): JSX.Element {
   );
 }
 
-function TotalCaption({isCompact}: {isCompact: boolean}): JSX.Element {
+const TotalCaption = memo(function TotalCaptionView({
+  isCompact,
+}: {
+  isCompact: boolean;
+}): JSX.Element {
   const {t} = useTranslation();
   const lineCount = useSaleForm(({draft}) => draft.lines.length);
   const adjustment = useSaleForm(({draft}) => calculateDraftAdjustment(draft));
@@ -94,7 +98,7 @@ function TotalCaption({isCompact}: {isCompact: boolean}): JSX.Element {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   rowField: {flex: 1, flexDirection: 'row', alignItems: 'center'},
