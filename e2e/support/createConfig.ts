@@ -9,7 +9,7 @@ const PREVIEW_PORT = process.env.E2E_PREVIEW_PORT ?? '8101';
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
-function findChromium() {
+export function findChromium() {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const chromiumPath =
     process.env.CHROMIUM_PATH ??
@@ -22,13 +22,19 @@ function findChromium() {
   return chromiumPath;
 }
 
-/** Runs a production build of the preview against the real server on a new database. */
-export function createConfig({hasDemoData, ...overrides}) {
-  const serverOptions = [
-    `--quiet --port ${API_PORT}`,
-    `--database-name stallbook_e2e_${API_PORT} --reset`,
-    hasDemoData ? '' : '--no-demo-data',
-  ];
+export const DEV_SERVER_COMMAND = `npx tsx scripts/python.ts -m dev --quiet --port ${API_PORT}`;
+
+function buildServerCommand(hasDemoData) {
+  const demoOption = hasDemoData ? '' : '--no-demo-data';
+  return `${DEV_SERVER_COMMAND} --database-name stallbook_e2e_${API_PORT} --reset ${demoOption}`;
+}
+
+/** Runs a production build of the preview against the real server, by default on a new database. */
+export function createConfig({
+  hasDemoData,
+  serverCommand = buildServerCommand(hasDemoData),
+  ...overrides
+}) {
   return defineConfig(
     {
       forbidOnly: Boolean(process.env.CI),
@@ -50,7 +56,7 @@ export function createConfig({hasDemoData, ...overrides}) {
       },
       webServer: [
         {
-          command: `npx tsx scripts/python.ts -m dev ${serverOptions.join(' ')}`,
+          command: serverCommand,
           url: `${API_URL}/health`,
         },
         {
