@@ -358,6 +358,10 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "business_id", "receipt_no", name=op.f("uq_records_business_id_receipt_no")
         ),
+        postgresql_with={
+            "autovacuum_analyze_scale_factor": 0.01,
+            "autovacuum_vacuum_insert_scale_factor": 0.01,
+        },
     )
     op.create_index(
         op.f("ix_records_business_id_sale_id"),

@@ -130,6 +130,12 @@ records = Table(
     ),
     Index(None, "business_id", "sale_id", postgresql_where=text("sale_id IS NOT NULL")),
     Index("ix_records_by_provisional_no", "business_id", text("upper(provisional_no)")),
+    # The defaults wait until 10% and 20% of the table is new. Meanwhile the planner takes a new
+    # business for empty, and an index-only scan of recent records reads the table too.
+    postgresql_with={
+        "autovacuum_analyze_scale_factor": 0.01,
+        "autovacuum_vacuum_insert_scale_factor": 0.01,
+    },
 )
 
 # Rows of a void repayment are kept, so that it still shows what it covered.
