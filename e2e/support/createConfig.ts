@@ -52,7 +52,11 @@ export function createConfig({
         timezoneId: 'America/Los_Angeles',
         viewport: {width: 1280, height: 800},
         screenshot: 'only-on-failure',
-        launchOptions: {executablePath: findChromium()},
+        launchOptions: {
+          executablePath: findChromium(),
+          // Phones draw text without hinting, which changes its width.
+          args: ['--font-render-hinting=none'],
+        },
       },
       webServer: [
         {
