@@ -1,8 +1,6 @@
 import {act, renderHook} from '@testing-library/react-native';
-import {
-  MODAL_DISMISSAL_MS,
-  useCanPresentModal,
-} from '../../src/components/useCanPresentModal';
+import {useCanPresentModal} from '../../src/components/useCanPresentModal';
+import {MODAL_DISMISSAL_MS} from '../../src/constants/limits';
 
 jest.useFakeTimers();
 

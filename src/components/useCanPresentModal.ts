@@ -1,7 +1,5 @@
 import {useLayoutEffect, useState} from 'react';
-
-/** iOS presents nothing while a modal is being dismissed, and an unmounted modal sends no event. */
-export const MODAL_DISMISSAL_MS = 150;
+import {MODAL_DISMISSAL_MS} from '../constants/limits';
 
 let lastDismissalTime = -Infinity;
 

@@ -15,3 +15,6 @@ export const MAX_IMPORT_BYTE_COUNT = 5 * 1024 * 1024;
 export const REQUEST_TIMEOUT_MS = 10_000;
 /** Timeout of a snapshot, an export or an import. */
 export const LARGE_TRANSFER_TIMEOUT_MS = 180_000;
+
+/** iOS presents nothing while a modal is being dismissed, and an unmounted modal sends no event. */
+export const MODAL_DISMISSAL_MS = 150;

@@ -2,8 +2,10 @@ import {useMutation} from '@tanstack/react-query';
 import type {AxiosProgressEvent} from 'axios';
 import {useRef, useState} from 'react';
 import type {StallbookApi} from '../api/generated';
-import {MODAL_DISMISSAL_MS} from '../components/useCanPresentModal';
-import {LARGE_TRANSFER_TIMEOUT_MS} from '../constants/limits';
+import {
+  LARGE_TRANSFER_TIMEOUT_MS,
+  MODAL_DISMISSAL_MS,
+} from '../constants/limits';
 import {sleep} from '../utils/timers';
 import {useAppServices, useBusinessServices} from './useServices';
 
