@@ -58,7 +58,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     borderBottomWidth: 1,
     borderColor: colors.divider,
-    backgroundColor: colors.surface,
   },
   checkedRow: {backgroundColor: colors.accentTint},
   pressed: {backgroundColor: colors.brandTint},

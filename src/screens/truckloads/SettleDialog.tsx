@@ -54,13 +54,13 @@ export function SettleDialog({
       onClose={onClose}>
       <Card isPadded>
         <DetailRow label={t('truckloads.sales')}>
-          <Amount fen={snapshot.salesTotal} fitLength={11} />
+          <Amount fen={snapshot.salesTotal} fitLength={12} />
         </DetailRow>
         <DetailRow label={t('truckloads.lines')}>
           <Amount
             fen={linesTotal}
             color={getSignColor(linesTotal)}
-            fitLength={11}
+            fitLength={12}
           />
         </DetailRow>
         <DetailRow label={t('truckloads.netAmount')}>
