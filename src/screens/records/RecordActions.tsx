@@ -55,6 +55,7 @@ export function RecordActions({
   const buttonStyle = [
     !isLandscape && styles.wideButton,
     isPhone && styles.phoneButton,
+    isPhone && record.type === 'sale' && styles.halfWidthButton,
   ];
 
   function getDisabledReason(): string | undefined {
@@ -154,6 +155,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   wideButton: {flexGrow: 1},
-  phoneButton: {flexBasis: '40%'},
+  phoneButton: {paddingHorizontal: spacing.sm},
+  halfWidthButton: {flexBasis: '40%'},
   reason: {marginTop: spacing.xs},
 });

@@ -10,7 +10,7 @@ export const review: ChineseStrings<typeof english> = {
   pendingTab: '待处理',
   decidedTab: '已处理',
   emptyTitle: '没有要处理的单',
-  emptyMessage: '入不了账的单会留在这里等老板处理，不会丢。',
+  emptyMessage: '入不了账的单会留在这里，不会丢。',
   decisionsHint: '这里是当初开单的内容。点开已入账的单，能看到实际入账的金额。',
   noDecisionsTitle: '还没有处理记录',
   noDecisionsMessage: '老板入账或放弃的单会列在这里。',
