@@ -7,6 +7,7 @@ the API's format, are copied as text.
 
 from collections.abc import AsyncIterator, Mapping, Sequence
 from datetime import UTC, datetime
+from io import BytesIO
 from typing import Any, TypeAlias
 
 from sqlalchemy import ColumnElement, Select, Table, Text, cast, func, select
@@ -42,28 +43,28 @@ SELECT_RECORDS = _select_with_json_text(records, "lines").order_by(
 )
 
 
-def encode_empty_change_set(read: BusinessRead) -> str:
-    return _build_empty_change_set(read).model_dump_json(by_alias=True)
+def encode_empty_change_set(read: BusinessRead) -> bytes:
+    return _build_empty_change_set(read).model_dump_json(by_alias=True).encode()
 
 
 async def encode_change_set(
     read: BusinessRead, conditions: RowConditions, product_prices: list[ProductPrice]
-) -> str:
+) -> bytes:
     """Encode the business's rows that match their table's entry in `conditions`."""
 
     def match_rows(table: Table) -> ColumnElement[bool]:
         return (table.c.business_id == read.business_id) & conditions[table]
 
-    encoded_buyers = [
+    encoded_buyers = (
         _encode_buyer(row)
         async for rows in _stream_batches(read, SELECT_BUYERS.where(match_rows(buyers)))
         for row in rows
-    ]
-    encoded_records = [
+    )
+    encoded_records = (
         _encode_record(record, row.json_text)
         async for rows in _stream_batches(read, SELECT_RECORDS.where(match_rows(records)))
         for row, record in zip(rows, await build_records(read, rows), strict=True)
-    ]
+    )
     member_rows, truckload_rows, review_item_rows = [
         (await read.connection.execute(select(table).where(match_rows(table)))).all()
         for table in (members, truckloads, review_items)
@@ -75,8 +76,22 @@ async def encode_change_set(
     change_set.review_items = [ReviewItem.model_validate(row) for row in review_item_rows]
     change_set.product_prices = product_prices
     object_json = change_set.model_dump_json(by_alias=True, exclude={"buyers", "records"})
-    object_json = _append_field(object_json, "buyers", f"[{','.join(encoded_buyers)}]")
-    return _append_field(object_json, "records", f"[{','.join(encoded_records)}]")
+    # One buffer, because each concatenation would copy tens of megabytes.
+    output = BytesIO()
+    output.write(object_json.removesuffix("}").encode())
+    await _write_array_field(output, "buyers", encoded_buyers)
+    await _write_array_field(output, "records", encoded_records)
+    output.write(b"}")
+    return output.getvalue()
+
+
+async def _write_array_field(output: BytesIO, name: str, items: AsyncIterator[str]) -> None:
+    output.write(f',"{name}":['.encode())
+    separator = ""
+    async for item_json in items:
+        output.write(f"{separator}{item_json}".encode())
+        separator = ","
+    output.write(b"]")
 
 
 def _build_empty_change_set(read: BusinessRead) -> ChangeSet:

@@ -34,12 +34,12 @@ SELECT_CHANGED_SALES = (
 )
 
 
-async def encode_snapshot(caller: Caller) -> str:
+async def encode_snapshot(caller: Caller) -> bytes:
     async with read_business(caller) as read:
         return await encode_change_set(read, SNAPSHOT_CONDITIONS, await _list_all_prices(read))
 
 
-async def encode_changes(caller: Caller, since: int) -> str:
+async def encode_changes(caller: Caller, since: int) -> bytes:
     async with read_business(caller) as read:
         version = read.business.version
         if not 0 <= version - since <= MAX_VERSION_LAG:
