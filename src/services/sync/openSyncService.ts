@@ -133,6 +133,8 @@ function startSyncLoop(
   const unsubscribe = network.subscribe(isConnected => {
     if (!isConnected) {
       statusStore.setState({isOnline: false});
+      // A cycle that is just finishing would set isOnline again; the next one corrects it.
+      loop.requestSync();
     } else if (!statusStore.getState().isOnline) {
       socket.connect();
       loop.requestSync();
