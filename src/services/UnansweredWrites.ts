@@ -3,6 +3,7 @@ import type {Buyer, StallbookApi} from '../api/generated';
 import type {JsonStorage} from '../storage/JsonStorage';
 import {storageKeys, type StorageScope} from '../storage/keys';
 import type {LedgerRecord} from '../types/ledger';
+import {generateClientId} from '../utils/ids';
 
 export interface TrackedWrite {
   /** What the form acts on, such as the id of a record, a buyer or a review item. */
@@ -14,11 +15,18 @@ export interface TrackedWrite {
 
 /** Stores each subject's last money write until its outcome is known, across restarts too. */
 export class UnansweredWrites {
+  private readonly unconfirmedIdsBySubject = new Map<string, string>();
+
   constructor(
     private readonly api: StallbookApi,
     private readonly storage: JsonStorage,
     private readonly scope: StorageScope,
   ) {}
+
+  /** Reuses the id of an unconfirmed attempt, so that a delayed request cannot post it twice. */
+  getClientId(subject: string): string {
+    return this.unconfirmedIdsBySubject.get(subject) ?? generateClientId();
+  }
 
   /** `write` stays stored unless `send` succeeds or is refused. */
   async trackWrite<Result>(
@@ -26,8 +34,10 @@ export class UnansweredWrites {
     send: () => Promise<Result>,
   ): Promise<Result> {
     await this.storage.write({[this.getKey(write.subject)]: write});
+    this.unconfirmedIdsBySubject.set(write.subject, write.rowId);
     try {
       const result = await send();
+      this.unconfirmedIdsBySubject.delete(write.subject);
       await this.removeWrite(write);
       return result;
     } catch (error) {
@@ -51,6 +61,7 @@ export class UnansweredWrites {
 
   /** Resolves with null if the server did not commit the write. */
   async fetchCreatedRow({
+    subject,
     rowType,
     rowId,
   }: TrackedWrite): Promise<Buyer | LedgerRecord | null> {
@@ -58,6 +69,7 @@ export class UnansweredWrites {
       const {data} = await (rowType === 'buyer'
         ? this.api.getBuyer({path: {buyerId: rowId}})
         : this.api.getRecord({path: {recordId: rowId}}));
+      this.unconfirmedIdsBySubject.delete(subject);
       return data;
     } catch (error) {
       if (hasErrorCode(error, 'not_found')) {

@@ -5,11 +5,10 @@ import {MAX_NOTE_LENGTH} from '../../constants/limits';
 import {useDisabledReason} from '../../hooks/useDisabledReason';
 import {useOnlineWrite} from '../../hooks/useOnlineWrite';
 import {usePrintAfterSave} from '../../hooks/usePrinting';
-import {useAppServices} from '../../hooks/useServices';
+import {useAppServices, useBusinessServices} from '../../hooks/useServices';
 import {useTextField} from '../../hooks/useTextField';
 import {formatYuan} from '../../ledger/money';
 import type {BuyerAccount} from '../../types/ledger';
-import {generateClientId} from '../../utils/ids';
 import {UnansweredWriteGate} from '../common/UnansweredWriteGate';
 import {
   CASH_OR_TRANSFER,
@@ -32,7 +31,8 @@ export function DepositRefundSheet({
   const {deviceId} = useAppServices();
   const printAfterSave = usePrintAfterSave();
   const disabledReason = useDisabledReason('owner', 'connection');
-  const [clientId] = useState(generateClientId);
+  const {unansweredWrites} = useBusinessServices();
+  const [clientId] = useState(() => unansweredWrites.getClientId(buyer.id));
   const [method, setMethod] = useState<CashOrTransfer>('cash');
   const [balanceAtSubmit, setBalanceAtSubmit] = useState(buyer.depositBalance);
   const note = useTextField('', {maxLength: MAX_NOTE_LENGTH});

@@ -6,14 +6,13 @@ import {MAX_NOTE_LENGTH} from '../../constants/limits';
 import {useLedger} from '../../hooks/useLedger';
 import {useOnlineWrite, type OnlineWrite} from '../../hooks/useOnlineWrite';
 import {usePrintAfterSave} from '../../hooks/usePrinting';
-import {useAppServices} from '../../hooks/useServices';
+import {useAppServices, useBusinessServices} from '../../hooks/useServices';
 import {useTextField, type TextFieldState} from '../../hooks/useTextField';
 import {
   calculateCreditExcess,
   getMaxCreditAmount,
 } from '../../ledger/creditNotes';
 import {formatYuan} from '../../ledger/money';
-import {generateClientId} from '../../utils/ids';
 import {useAmountField, type AmountField} from '../payments/useAmountField';
 
 interface CreditNoteForm {
@@ -45,7 +44,8 @@ export function useCreditNoteForm(
   const truckload = useLedger(view =>
     truckloadId ? view.openTruckloads.get(truckloadId) : undefined,
   );
-  const [clientId] = useState(generateClientId);
+  const {unansweredWrites} = useBusinessServices();
+  const [clientId] = useState(() => unansweredWrites.getClientId(saleId));
   const [method, setMethod] = useState<PaymentMethod>(
     buyerId ? 'deposit' : 'cash',
   );
