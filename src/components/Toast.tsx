@@ -55,23 +55,28 @@ function ToastBody({
   }
   const isError = type === 'error';
   return (
-    <View pointerEvents="none" style={[styles.toast, isError && styles.error]}>
-      <Icon name={isError ? 'alert-circle' : 'check-circle'} color="onBrand" />
-      <Text variant="bodyBold" color="onBrand" style={styles.message}>
-        {message}
-      </Text>
+    <View pointerEvents="none" style={styles.frame}>
+      <View style={[styles.toast, isError && styles.error]}>
+        <Icon
+          name={isError ? 'alert-circle' : 'check-circle'}
+          color="onBrand"
+        />
+        <Text variant="bodyBold" color="onBrand" style={styles.message}>
+          {message}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: {maxWidth: '100%', paddingHorizontal: spacing.sm},
   toast: {
     minHeight: sizes.touchTarget,
     maxWidth: 640,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginHorizontal: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
