@@ -164,6 +164,25 @@ test("a sale's prices become the last prices of its buyer and the business", () 
   expect(view.buyers.get(BUYER.id).lastPrices).toEqual(view.productPrices);
 });
 
+test("a sale's last line is its newest price, as on the server", () => {
+  const lines = ['Cabbage', 'Celery'].map(product => ({
+    product,
+    qty: '1',
+    unit: 'kg',
+    unitPrice: 400,
+  }));
+
+  const view = applyOperations(
+    buildRowsWithBuyer(),
+    buildSaleOperation(BUYER, {lines}),
+  );
+
+  expect(view.productPrices.map(price => price.product)).toEqual([
+    'Celery',
+    'Cabbage',
+  ]);
+});
+
 test('applying entries one by one equals applying them together', () => {
   const rows = buildRowsWithBuyer({outstandingAmounts: [3_000]});
   const sale = buildSaleOperation(BUYER);

@@ -44,9 +44,11 @@ export function applyPendingEntries(
     }
   }
   const {buyers, openTruckloads, newRecords} = mutableRows;
-  const newPrices = newRecords.flatMap(record =>
-    record.type === 'sale' ? getProductPrices(record) : [],
-  );
+  const newPrices = [...newRecords]
+    .reverse()
+    .flatMap(record =>
+      record.type === 'sale' ? getProductPrices(record) : [],
+    );
   return {
     business: rows.business,
     members: rows.members,

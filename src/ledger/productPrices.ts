@@ -1,8 +1,9 @@
 import type {ProductPrice} from '../api/generated';
 import type {DisplaySale} from '../types/ledger';
 
+/** Returns one price per line, newest first. A sale's last line counts as its newest. */
 export function getProductPrices(sale: DisplaySale): ProductPrice[] {
-  return sale.lines.map(line => ({
+  return [...sale.lines].reverse().map(line => ({
     product: line.product,
     unit: line.unit,
     unitPrice: line.unitPrice,
@@ -12,22 +13,27 @@ export function getProductPrices(sale: DisplaySale): ProductPrice[] {
   }));
 }
 
-/** Keeps the newest price and the last known tare of at most `maxCount` products, newest first. */
+/**
+ * Keeps the newest price and the last known tare of at most `maxCount` products, newest first.
+ * Of prices with the same `soldAt`, the first in `newPrices` is the newest, as on the server.
+ */
 export function mergeProductPrices(
   prices: readonly ProductPrice[],
   newPrices: readonly ProductPrice[],
   maxCount: number,
 ): ProductPrice[] {
-  const pricesByProduct = new Map(prices.map(price => [price.product, price]));
-  for (const price of newPrices) {
-    const previous = pricesByProduct.get(price.product);
-    if (!previous || Date.parse(price.soldAt) >= Date.parse(previous.soldAt)) {
-      const tarePerPackage =
-        price.tarePerPackage ?? previous?.tarePerPackage ?? null;
-      pricesByProduct.set(price.product, {...price, tarePerPackage});
+  const sortedPrices = [...newPrices, ...prices].sort(
+    (left, right) => Date.parse(right.soldAt) - Date.parse(left.soldAt),
+  );
+  const pricesByProduct = new Map<string, ProductPrice>();
+  for (const price of sortedPrices) {
+    const newerPrice = pricesByProduct.get(price.product);
+    if (!newerPrice) {
+      pricesByProduct.set(price.product, price);
+    } else if (newerPrice.tarePerPackage === null) {
+      const {tarePerPackage} = price;
+      pricesByProduct.set(price.product, {...newerPrice, tarePerPackage});
     }
   }
-  return [...pricesByProduct.values()]
-    .sort((left, right) => Date.parse(right.soldAt) - Date.parse(left.soldAt))
-    .slice(0, maxCount);
+  return [...pricesByProduct.values()].slice(0, maxCount);
 }
