@@ -78,7 +78,7 @@ function getReport(
 ) {
   const {dayStartHour, version} = transaction.business;
   const {receiptNo, ...filters} = query;
-  const scope = {tab: path.tab, filters, dayStartHour};
+  const scope = {tab: path.tab, filters, dayStartHour, buyers: new Map()};
   const records = transaction
     .listRows('records')
     // Stored sales already reflect their repayments, which `addLocalRecords` would apply again.

@@ -33,11 +33,9 @@ beforeEach(() => {
   Object.assign(BleManager, {
     connect: jest.fn().mockResolvedValue(),
     disconnect: jest.fn().mockResolvedValue(),
-    retrieveServices: jest
-      .fn()
-      .mockResolvedValue({
-        characteristics: [NOTIFY_CHARACTERISTIC, WRITE_CHARACTERISTIC],
-      }),
+    retrieveServices: jest.fn().mockResolvedValue({
+      characteristics: [NOTIFY_CHARACTERISTIC, WRITE_CHARACTERISTIC],
+    }),
     startNotification: jest.fn().mockResolvedValue(),
     requestMTU: jest.fn().mockResolvedValue(23),
     getMaximumWriteValueLengthForWithoutResponse: jest.fn(),
