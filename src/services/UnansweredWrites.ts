@@ -37,7 +37,6 @@ export class UnansweredWrites {
     this.unconfirmedIdsBySubject.set(write.subject, write.rowId);
     try {
       const result = await send();
-      this.unconfirmedIdsBySubject.delete(write.subject);
       await this.removeWrite(write);
       return result;
     } catch (error) {
@@ -53,6 +52,7 @@ export class UnansweredWrites {
   }
 
   async removeWrite({subject}: TrackedWrite): Promise<void> {
+    this.unconfirmedIdsBySubject.delete(subject);
     // A write that stays stored is only looked up once more.
     await this.storage
       .writeAndCompact({[this.getKey(subject)]: null})
@@ -61,7 +61,6 @@ export class UnansweredWrites {
 
   /** Resolves with null if the server did not commit the write. */
   async fetchCreatedRow({
-    subject,
     rowType,
     rowId,
   }: TrackedWrite): Promise<Buyer | LedgerRecord | null> {
@@ -69,7 +68,6 @@ export class UnansweredWrites {
       const {data} = await (rowType === 'buyer'
         ? this.api.getBuyer({path: {buyerId: rowId}})
         : this.api.getRecord({path: {recordId: rowId}}));
-      this.unconfirmedIdsBySubject.delete(subject);
       return data;
     } catch (error) {
       if (hasErrorCode(error, 'not_found')) {

@@ -10,6 +10,7 @@ import {useBusinessServices} from '../../hooks/useServices';
 import {formatYuan} from '../../ledger/money';
 import type {TrackedWrite} from '../../services/UnansweredWrites';
 import type {LedgerRecord} from '../../types/ledger';
+import {formatDateTime} from '../../utils/dates';
 import {formatReceiptNo, getRecordAmount} from '../../utils/recordText';
 
 interface UnansweredWriteGateProps {
@@ -92,10 +93,11 @@ function OutcomeDialog({
   const errorMessage = useErrorMessage(error);
 
   async function acknowledgeOutcome(): Promise<void> {
-    await unansweredWrites.removeWrite(write);
     if (row) {
+      await unansweredWrites.removeWrite(write);
       onSaved();
     } else {
+      // The write stays stored, because a delayed request can still commit it.
       onNotSaved();
     }
   }
@@ -140,6 +142,6 @@ function OutcomeDialog({
 
 function describeRow(row: Buyer | LedgerRecord, t: TFunction): string {
   return 'receiptNo' in row
-    ? `${t(`terms.recordType.${row.type}`)} ${formatReceiptNo(row)} · ${formatYuan(getRecordAmount(row))}`
+    ? `${t(`terms.recordType.${row.type}`)} ${formatReceiptNo(row)} · ${formatYuan(getRecordAmount(row))} · ${formatDateTime(row.createdAt)}`
     : row.name;
 }
