@@ -84,6 +84,8 @@ export function ProductTiles(): JSX.Element {
       ]}>
       {hasTiles && (
         <ScrollView
+          // Each buyer's row starts at its first product.
+          key={String(buyerId)}
           horizontal
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.row}>
