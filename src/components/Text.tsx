@@ -29,6 +29,7 @@ export const Text = memo(function TextView({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Lets the screenshots that emulate a large font scale leave this text as it is.
       testID={props.allowFontScaling === false ? 'unscaled-text' : undefined}
       style={[
         styles.text,

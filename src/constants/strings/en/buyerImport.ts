@@ -40,7 +40,7 @@ export const buyerImport = {
     existing: 'Skipped {{rowCount}}',
   },
   existingNotice:
-    'You already have these buyers. Their details and balances stay as they are.',
+    'You already have these buyers, or imported them before. Their details and balances stay as they are.',
   ignoredColumns: 'Columns left out: {{names}}',
   ignoredAmountColumns:
     'Columns left out: {{names}}. To import the amounts in one, change its header to Debt or Deposit.',

@@ -36,7 +36,7 @@ export const buyerImport: ChineseStrings<typeof english> = {
     new: '新客户 {{rowCount}}',
     existing: '跳过 {{rowCount}}',
   },
-  existingNotice: '这些客户已经有了，资料和余额都不会改动。',
+  existingNotice: '这些客户已经有了或以前导入过，资料和余额都不会改动。',
   ignoredColumns: '这些列不导入：{{names}}',
   ignoredAmountColumns:
     '这些列不导入：{{names}}。要导入里面的金额，请把表头改成“欠款”或“预存款”。',
