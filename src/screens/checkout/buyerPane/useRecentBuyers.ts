@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useState} from 'react';
+import {startTransition, useCallback, useEffect, useState} from 'react';
 import {sortBuyersByActivity} from '../../../hooks/useBuyerSearch';
 import {useBusinessServices} from '../../../hooks/useServices';
 import {
@@ -57,11 +57,10 @@ export function useRecentBuyers(): RecentBuyers {
   useEffect(
     () =>
       checkout.store.subscribe(({lastSavedDraft}, previous) => {
-        if (
-          lastSavedDraft !== previous.lastSavedDraft &&
-          lastSavedDraft?.buyerId
-        ) {
-          promoteBuyer(lastSavedDraft.buyerId);
+        const buyerId = lastSavedDraft?.buyerId;
+        if (lastSavedDraft !== previous.lastSavedDraft && buyerId) {
+          // Low priority, so that the form clears before the tiles move.
+          startTransition(() => promoteBuyer(buyerId));
         }
       }),
     [checkout, promoteBuyer],
