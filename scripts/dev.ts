@@ -6,11 +6,13 @@ import {
   SERVER_DIRECTORY,
 } from './serverEnvironment';
 
+const PREVIEW_PORT = 5173;
+
 // An iPhone or iPad cannot forward ports over USB, so it connects over the LAN.
 const host = process.argv.includes('--lan') ? '0.0.0.0' : '127.0.0.1';
 
 exitUnlessServerIsInstalled();
-const {result} = concurrently(
+const {commands, result} = concurrently(
   [
     {
       name: 'server',
@@ -21,10 +23,18 @@ const {result} = concurrently(
       name: 'metro',
       command: `react-native start --host ${host} --no-interactive`,
     },
-    {name: 'preview', command: 'vite dev/preview'},
+    {
+      name: 'preview',
+      command: `vite dev/preview --port ${PREVIEW_PORT} --strictPort`,
+    },
   ],
   {killOthersOn: ['failure', 'success'], prefixColors: 'auto'},
 );
+commands[0]?.stdout.subscribe(output => {
+  if (output.includes('Test logins')) {
+    console.log(`\nOpen the preview at http://127.0.0.1:${PREVIEW_PORT}\n`);
+  }
+});
 result.catch(() => {
   process.exitCode = 1;
 });

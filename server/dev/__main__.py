@@ -3,8 +3,10 @@
 import argparse
 import asyncio
 import logging
+import signal
 import socket
 import sys
+from types import FrameType
 
 import uvicorn
 
@@ -13,6 +15,12 @@ from dev.app import create_dev_app
 from dev.demo.seed import seed_demo_data
 from dev.logins import TEST_LOGINS
 from stallbook.logs import configure_logging
+
+
+class DevServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        # Under `npm run dev`, Ctrl-C arrives twice, and uvicorn aborts on a second SIGINT.
+        super().handle_exit(signal.SIGTERM, frame)
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -67,7 +75,10 @@ def main() -> None:
     print("Sign-in codes appear in this log and in the dev panel.", flush=True)
     logging.getLogger("dev").setLevel(logging.INFO)
     app = create_dev_app(database_url)
-    uvicorn.run(app, host=arguments.host, port=arguments.port, log_level="warning")
+    config = uvicorn.Config(
+        app, arguments.host, arguments.port, log_level="warning", timeout_graceful_shutdown=3
+    )
+    DevServer(config).run()
 
 
 if __name__ == "__main__":
