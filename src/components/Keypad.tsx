@@ -92,6 +92,10 @@ const styles = StyleSheet.create({
   },
   pressedKey: {backgroundColor: colors.brandBorder},
   editKey: {backgroundColor: colors.brandTint},
-  actionKey: {borderColor: colors.brand, backgroundColor: colors.brand},
+  actionKey: {
+    paddingHorizontal: spacing.xs,
+    borderColor: colors.brand,
+    backgroundColor: colors.brand,
+  },
   tallKey: {flexGrow: 1},
 });
