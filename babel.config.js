@@ -2,7 +2,8 @@ const path = require('node:path');
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
+  // React Compiler must run first, on the original source.
+  plugins: ['babel-plugin-react-compiler', 'react-native-worklets/plugin'],
   overrides: [
     {
       // The plugin also rewrites `process.env`, so it must not run on libraries.

@@ -86,6 +86,13 @@ module.exports = [
         {object: 'Object', property: 'groupBy', message: MISSING_ON_HERMES},
         {object: 'Intl', property: 'Segmenter', message: MISSING_ON_HERMES},
       ],
+      // React Compiler skips a component that breaks one of these rules, without a build error.
+      'react-hooks/globals': 'error',
+      'react-hooks/immutability': 'error',
+      'react-hooks/preserve-manual-memoization': 'error',
+      'react-hooks/purity': 'error',
+      'react-hooks/refs': 'error',
+      'react-hooks/todo': 'error',
     },
   },
   {

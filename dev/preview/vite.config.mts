@@ -1,3 +1,4 @@
+import react from '@vitejs/plugin-react';
 import path from 'node:path';
 import {defineConfig} from 'vite';
 
@@ -23,6 +24,7 @@ const rolldownOptions = {
 
 export default defineConfig(({mode}) => ({
   clearScreen: false,
+  plugins: [react({babel: {plugins: ['babel-plugin-react-compiler']}})],
   define: {global: 'globalThis', __DEV__: mode !== 'production'},
   resolve: {alias: {'react-native': 'react-native-web'}, extensions},
   optimizeDeps: {rolldownOptions},

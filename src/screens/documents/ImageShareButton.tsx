@@ -35,9 +35,8 @@ export function ImageShareButton({
       await files.shareViewImage(imageRef, fileName);
     } catch {
       showToast(t('documents.shareFailed'), 'error');
-    } finally {
-      setStatus('idle');
     }
+    setStatus('idle');
   }
 
   return (

@@ -20,11 +20,8 @@ interface ReportPaneProps extends ReportFilterProps {
   tab: ListTab;
 }
 
-export function ReportPane({
-  tab,
-  ...filterProps
-}: ReportPaneProps): JSX.Element {
-  const {dates, criteria, onDatesChange, onCriteriaChange} = filterProps;
+export function ReportPane(props: ReportPaneProps): JSX.Element {
+  const {tab, dates, criteria, onDatesChange, onCriteriaChange} = props;
   const {t} = useTranslation();
   const language = useLanguage();
   const today = useToday();
@@ -61,7 +58,7 @@ export function ReportPane({
 
   return (
     <>
-      <FilterStrip {...filterProps} onExport={spreadsheetExport.start} />
+      <FilterStrip {...props} onExport={spreadsheetExport.start} />
       <ReportResults
         // New filters start at the top of the list, with nothing selected.
         key={JSON.stringify(filters)}

@@ -16,9 +16,10 @@ interface RecentBuyers {
 /** The order of the tiles. It is sorted once; after that only this device's own use changes it. */
 export function useRecentBuyers(): RecentBuyers {
   const {ledgerStore, checkout} = useBusinessServices();
-  const [initialBuyers] = useState<readonly RecentBuyer[]>(() =>
-    sortBuyersByActivity(ledgerStore.getState().view?.buyers ?? new Map()),
-  );
+  const [initialBuyers] = useState<readonly RecentBuyer[]>(() => {
+    const {view} = ledgerStore.getState();
+    return view ? sortBuyersByActivity(view.buyers) : [];
+  });
   const [buyers, setBuyers] = useState(initialBuyers);
   const promoteBuyer = useCallback(
     (buyerId: string) =>
@@ -45,10 +46,9 @@ export function useRecentBuyers(): RecentBuyers {
     reconcileBuyers();
     // Only a pull or a new buyer can change the list, so a save does not scan it.
     return ledgerStore.subscribe(({confirmed, view}, previous) => {
-      if (
-        confirmed?.buyers !== previous.confirmed?.buyers ||
-        view?.buyers.size !== previous.view?.buyers.size
-      ) {
+      const isPull = confirmed?.buyers !== previous.confirmed?.buyers;
+      const isNewBuyer = view?.buyers.size !== previous.view?.buyers.size;
+      if (isPull || isNewBuyer) {
         reconcileBuyers();
       }
     });
