@@ -33,17 +33,17 @@ test("a user cannot load another user's ledger", async () => {
   expect(await loadLedger(storage, {...SCOPE, userId: 'user-2'})).toBeNull();
 });
 
-test('only the changed rows are written', () => {
+test('only the header and the changed buckets are written', () => {
   const rows = buildRowsWithBuyer();
   const confirmed = applyChangeSet(
     rows,
-    buildChangeSet({buyers: [{...BUYER, id: 'buyer-2'}]}),
+    buildChangeSet({buyers: [{...BUYER, id: 'buyer-02'}]}),
   );
 
   const writes = buildLedgerWrites(SCOPE, rows, {confirmed, clock: CLOCK});
 
   expect(Object.keys(writes)).toEqual([
-    'ledger:user-1:business-1:metadata',
-    'ledger:user-1:business-1:buyers:buyer-2',
+    'ledger:user-1:business-1:header',
+    'ledger:user-1:business-1:buyers:02',
   ]);
 });

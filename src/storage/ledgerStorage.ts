@@ -2,8 +2,9 @@ import type {BusinessWithRole, Member} from '../api/generated';
 import type {ConfirmedRows, ServerClock} from '../types/ledger';
 import type {JsonStorage, StorageWrites} from './JsonStorage';
 import {storageKeys, type StorageScope} from './keys';
+import {buildBucketWrites, collectRows} from './rowBuckets';
 
-// Each row has its own key, because Android cannot read a value of about 2 MB.
+const HEADER_NAME = 'header';
 const COLLECTION_NAMES = [
   'members',
   'buyers',
@@ -13,7 +14,7 @@ const COLLECTION_NAMES = [
 
 type CollectionName = (typeof COLLECTION_NAMES)[number];
 
-type Metadata = Omit<ConfirmedRows, CollectionName> & {clock: ServerClock};
+type Header = Omit<ConfirmedRows, CollectionName> & {clock: ServerClock};
 
 export interface StoredLedger {
   confirmed: ConfirmedRows;
@@ -26,29 +27,19 @@ export async function loadLedger(
 ): Promise<StoredLedger | null> {
   const prefix = storageKeys.ledgerPrefix(scope);
   const values = await storage.readByPrefix<unknown>(prefix);
-  const metadata = values.get(`${prefix}metadata`) as Metadata | undefined;
-  if (!metadata) {
+  const header = values.get(prefix + HEADER_NAME) as Header | undefined;
+  if (!header) {
     return null;
   }
-  function collectRows<Row>(name: CollectionName): Map<string, Row> {
-    const rowPrefix = `${prefix}${name}:`;
-    const rows = new Map<string, Row>();
-    values.forEach((value, key) => {
-      if (key.startsWith(rowPrefix)) {
-        rows.set(key.slice(rowPrefix.length), value as Row);
-      }
-    });
-    return rows;
-  }
-  const {clock, ...scalars} = metadata;
+  const {clock, ...scalars} = header;
   return {
     clock,
     confirmed: {
       ...scalars,
-      members: collectRows('members'),
-      buyers: collectRows('buyers'),
-      openTruckloads: collectRows('openTruckloads'),
-      pendingReviewItems: collectRows('pendingReviewItems'),
+      members: collectRows(values, `${prefix}members:`),
+      buyers: collectRows(values, `${prefix}buyers:`),
+      openTruckloads: collectRows(values, `${prefix}openTruckloads:`),
+      pendingReviewItems: collectRows(values, `${prefix}pendingReviewItems:`),
     },
   };
 }
@@ -59,14 +50,16 @@ export async function listStoredBusinesses(
   userId: string,
 ): Promise<BusinessWithRole[]> {
   const keys = await storage.listKeys(storageKeys.userLedgersPrefix(userId));
-  const metadataByKey = await storage.readMany<Metadata>(
-    keys.filter(key => key.endsWith(':metadata')),
+  const headers = await storage.readMany<Header>(
+    keys.filter(key => key.endsWith(`:${HEADER_NAME}`)),
   );
   const businesses: BusinessWithRole[] = [];
-  for (const {business} of metadataByKey.values()) {
+  for (const {business} of headers.values()) {
     const prefix = storageKeys.ledgerPrefix({userId, businessId: business.id});
-    const members = await storage.readByPrefix<Member>(`${prefix}members:`);
-    const member = [...members.values()].find(row => row.userId === userId);
+    const buckets = await storage.readByPrefix<Member[]>(`${prefix}members:`);
+    const member = [...buckets.values()]
+      .flat()
+      .find(row => row.userId === userId);
     if (member) {
       businesses.push({...business, role: member.role});
     }
@@ -84,27 +77,17 @@ export function buildLedgerWrites(
 ): StorageWrites {
   const prefix = storageKeys.ledgerPrefix(scope);
   const {cursor, business, productPrices} = next.confirmed;
-  const metadata: Metadata = {
-    cursor,
-    business,
-    productPrices,
-    clock: next.clock,
-  };
-  const writes: StorageWrites = {[`${prefix}metadata`]: metadata};
+  const header: Header = {cursor, business, productPrices, clock: next.clock};
+  const writes: StorageWrites = {[prefix + HEADER_NAME]: header};
   for (const name of COLLECTION_NAMES) {
-    const nextRows: ReadonlyMap<string, unknown> = next.confirmed[name];
-    const previousRows: ReadonlyMap<string, unknown> =
-      previous?.[name] ?? new Map();
-    nextRows.forEach((row, id) => {
-      if (row !== previousRows.get(id)) {
-        writes[`${prefix}${name}:${id}`] = row;
-      }
-    });
-    previousRows.forEach((_row, id) => {
-      if (!nextRows.has(id)) {
-        writes[`${prefix}${name}:${id}`] = null;
-      }
-    });
+    Object.assign(
+      writes,
+      buildBucketWrites(
+        `${prefix}${name}:`,
+        previous?.[name] ?? new Map(),
+        next.confirmed[name],
+      ),
+    );
   }
   return writes;
 }
