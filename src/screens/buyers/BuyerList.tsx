@@ -3,6 +3,7 @@ import {useEffect, useRef, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {usePagedItems} from '../../components/usePagedItems';
 import {useLedger} from '../../hooks/useLedger';
 import {useToday} from '../../hooks/useToday';
 import type {BuyerSortOrder} from '../../ledger/debtors';
@@ -33,6 +34,7 @@ export function BuyerList({
   const today = useToday();
   const dayStartHour = useLedger(({business}) => business.dayStartHour);
   const listRef = useRef<FlashListRef<BuyerAccount>>(null);
+  const {pagedItems, addPage} = usePagedItems(buyers);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
@@ -41,7 +43,9 @@ export function BuyerList({
   return (
     <FlashList
       ref={listRef}
-      data={buyers}
+      data={pagedItems}
+      onEndReached={addPage}
+      onEndReachedThreshold={2}
       keyExtractor={buyer => buyer.id}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{disabled: true}}

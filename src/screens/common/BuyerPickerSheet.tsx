@@ -1,6 +1,7 @@
-import {useMemo, useState, type JSX} from 'react';
+import {useState, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PickerSheet, type PickerOption} from '../../components/PickerSheet';
+import {usePagedItems} from '../../components/usePagedItems';
 import {useActiveBuyers, useBuyerSearch} from '../../hooks/useBuyerSearch';
 import {formatPhone} from '../../utils/text';
 
@@ -21,17 +22,17 @@ export function BuyerPickerSheet({
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const buyers = useBuyerSearch(useActiveBuyers(), query);
-  const firstTitle = query === '' ? nullOptionTitle : undefined;
-  const options = useMemo((): PickerOption<string | null>[] => {
-    const buyerOptions = buyers.map(({id, name, phone}) => ({
+  const {pagedItems, addPage} = usePagedItems(buyers);
+  const options: PickerOption<string | null>[] = pagedItems.map(
+    ({id, name, phone}) => ({
       value: id,
       title: name,
       subtitle: phone ? formatPhone(phone) : undefined,
-    }));
-    return firstTitle
-      ? [{value: null, title: firstTitle}, ...buyerOptions]
-      : buyerOptions;
-  }, [buyers, firstTitle]);
+    }),
+  );
+  if (nullOptionTitle && query === '') {
+    options.unshift({value: null, title: nullOptionTitle});
+  }
   return (
     <PickerSheet
       title={t('terms.buyer')}
@@ -42,6 +43,7 @@ export function BuyerPickerSheet({
         value: query,
         onChangeText: setQuery,
       }}
+      onEndReached={addPage}
       onSelect={onSelect}
       onClose={onClose}
     />
