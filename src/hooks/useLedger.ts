@@ -1,14 +1,14 @@
-import {useStore} from 'zustand';
 import type {Member} from '../api/generated';
 import type {LedgerState} from '../store/ledgerStore';
 import type {BuyerAccount, LedgerView} from '../types/ledger';
 import {useBusinessServices} from './useServices';
+import {useStoreWhileFocused} from './useStoreWhileFocused';
 
 /** `select` must return a primitive or an existing object, or be wrapped in `useShallow`. */
 export function useLedgerState<Selected>(
   select: (state: LedgerState) => Selected,
 ): Selected {
-  return useStore(useBusinessServices().ledgerStore, select);
+  return useStoreWhileFocused(useBusinessServices().ledgerStore, select);
 }
 
 /** Selects from the offline ledger, unsynced entries included. */

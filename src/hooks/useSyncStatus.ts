@@ -1,13 +1,13 @@
-import {useStore} from 'zustand';
 import {isUnsynced} from '../ledger/pendingEntries';
 import type {SyncStatus} from '../store/syncStatusStore';
 import {useLedgerState} from './useLedger';
 import {useBusinessServices} from './useServices';
+import {useStoreWhileFocused} from './useStoreWhileFocused';
 
 export function useSyncStatus<Selected>(
   select: (status: SyncStatus) => Selected,
 ): Selected {
-  return useStore(useBusinessServices().statusStore, select);
+  return useStoreWhileFocused(useBusinessServices().statusStore, select);
 }
 
 export function useIsOnline(): boolean {

@@ -8,7 +8,7 @@ import {SegmentedControl} from '../../components/SegmentedControl';
 import {SplitView} from '../../components/SplitView';
 import {colors} from '../../constants/colors';
 import {spacing} from '../../constants/spacing';
-import {useBuyerSearch} from '../../hooks/useBuyerSearch';
+import {useActiveBuyers, useBuyerSearch} from '../../hooks/useBuyerSearch';
 import {useLayout} from '../../hooks/useLayout';
 import {useIsOwner, useLedgerState} from '../../hooks/useLedger';
 import {
@@ -22,7 +22,6 @@ import {BuyerDetail} from './BuyerDetail';
 import {BuyerFormSheet} from './BuyerFormSheet';
 import {BuyerList} from './BuyerList';
 import {DebtTotalBar} from './DebtTotalBar';
-import {useBuyersWhileFocused} from './useBuyersWhileFocused';
 
 export function BuyersScreen({
   navigation,
@@ -37,7 +36,7 @@ export function BuyersScreen({
   const selectedId = useLedgerState(
     ({buyerIdMappings}) => openedId && (buyerIdMappings[openedId] ?? openedId),
   );
-  const buyers = useBuyersWhileFocused();
+  const buyers = useActiveBuyers();
   const sortedBuyers = useMemo(
     () => sortBuyers(buyers, order),
     [buyers, order],
