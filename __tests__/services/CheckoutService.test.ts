@@ -31,11 +31,15 @@ function enterWalkInSale(digit) {
   pressKey(checkout.store, digit);
 }
 
-function saveDraft() {
+/** Resolves with the saved record, or with null if the save failed. */
+async function saveDraft() {
   const {draft} = checkout.store.getState();
-  return checkout.saveSale(
+  let savedRecord = null;
+  await checkout.saveSale(
     buildSaleRequest(draft, calculateDraftAmounts(draft, 0)),
+    record => (savedRecord = record),
   );
+  return savedRecord;
 }
 
 function flushPromises() {

@@ -14,6 +14,7 @@ import {remapDraftBuyers} from '../store/draftActions';
 import type {DisplayRecord} from '../types/ledger';
 import {createMutex} from '../utils/createMutex';
 import type {SyncService} from './sync/openSyncService';
+import type {SaveOptions} from './sync/SyncQueue';
 
 interface CheckoutContext extends Pick<SyncService, 'queue' | 'ledgerStore'> {
   storage: JsonStorage;
@@ -62,25 +63,29 @@ export class CheckoutService {
   }
 
   /**
-   * Queues `request` and clears the draft in one write. If storage fails, it resolves with null,
-   * keeps the draft and sets the store's `failedWrite`.
+   * Queues `request` and clears the draft in one write, then calls `onSaved`. If storage fails, it
+   * keeps the draft and sets the store's `failedWrite` instead.
    */
-  saveSale(request: SaleRequest): Promise<DisplayRecord | null> {
+  saveSale(
+    request: SaleRequest,
+    onSaved: (record: DisplayRecord) => void,
+  ): Promise<void> {
     const {queue, scope} = this.context;
     beginSave(this.store);
     return this.runExclusive(async () => {
-      const nextDraft = createDraft();
+      const draft = createDraft();
       const {suspendedDrafts} = this.store.getState();
+      const options: SaveOptions = {
+        extraWrites: buildDraftWrites(scope, {draft, suspendedDrafts}),
+        onSaved: record => {
+          completeSave(this.store, draft);
+          onSaved(record);
+        },
+      };
       try {
-        const record = await queue.saveRecord(
-          {type: 'sale', request},
-          buildDraftWrites(scope, {draft: nextDraft, suspendedDrafts}),
-        );
-        completeSave(this.store, nextDraft);
-        return record;
+        await queue.saveRecord({type: 'sale', request}, options);
       } catch {
         failSave(this.store);
-        return null;
       }
     });
   }

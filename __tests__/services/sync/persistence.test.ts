@@ -81,7 +81,7 @@ describe('a failed storage write', () => {
     device.storage.failingWritePrefix = 'queue:';
 
     const save = sync.queue.saveRecord(buildSaleOperation(buyer), {
-      [DRAFT_KEY]: 'cleared',
+      extraWrites: {[DRAFT_KEY]: 'cleared'},
     });
 
     await expect(save).rejects.toBeInstanceOf(StorageError);

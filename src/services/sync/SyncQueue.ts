@@ -16,13 +16,21 @@ import {getCorrectedTime, type SyncContext} from './SyncContext';
 
 const MAX_RECENT_SAVE_COUNT = 100;
 
+export interface SaveOptions {
+  /** Stored atomically with the entry, such as the cleared draft. */
+  extraWrites?: StorageWrites;
+  /** Runs synchronously after the ledger's update, so that React renders both in one pass. */
+  onSaved?(record: DisplayRecord): void;
+}
+
 /**
  * The only way in for writes that work offline. A save resolves once its entry is on disk, and
  * rejects with `StorageError` having changed nothing. Saving a `clientId` twice saves it once.
  */
 export class SyncQueue {
   private readonly runExclusive = createMutex();
-  private recentSaves: {clientId: string; result: unknown}[] = [];
+  /** An entry can sync and leave the queue between two taps on Save. */
+  private recentSaves: {clientId: string; record?: DisplayRecord}[] = [];
 
   constructor(
     private readonly context: SyncContext,
@@ -30,17 +38,18 @@ export class SyncQueue {
     private readonly onEntrySaved: () => void,
   ) {}
 
-  /** `extraWrites`, such as the cleared draft, are stored atomically with the entry. */
   saveRecord(
     input: RecordInput,
-    extraWrites: StorageWrites = {},
+    {extraWrites = {}, onSaved}: SaveOptions = {},
   ): Promise<DisplayRecord> {
     const {clientId} = input.request;
-    return this.saveOnce(clientId, async () => {
-      if (!this.hasEntry(clientId)) {
-        await this.persistRecordEntry(input, extraWrites);
+    return this.runExclusive(async () => {
+      if (!this.isSaved(clientId)) {
+        this.publishEntry(await this.writeRecordEntry(input, extraWrites));
       }
-      return this.getPendingRecord(clientId);
+      const record = this.getSavedRecord(clientId);
+      onSaved?.(record);
+      return record;
     });
   }
 
@@ -49,40 +58,19 @@ export class SyncQueue {
     extraWrites: StorageWrites = {},
   ): Promise<void> {
     const {clientId} = operation.request;
-    return this.saveOnce(clientId, async () => {
-      if (!this.hasEntry(clientId)) {
-        await this.persistEntry(
-          {...operation, ...this.buildMetadata(clientId)},
-          extraWrites,
-        );
-      }
-    });
-  }
-
-  /** Remembers results, because an entry can sync and leave the queue between two taps on Save. */
-  private saveOnce<Result>(
-    clientId: string,
-    saveEntry: () => Promise<Result>,
-  ): Promise<Result> {
     return this.runExclusive(async () => {
-      const recentSave = this.recentSaves.find(
-        save => save.clientId === clientId,
-      );
-      if (recentSave) {
-        return recentSave.result as Result;
+      if (!this.isSaved(clientId)) {
+        const entry = {...operation, ...this.buildMetadata(clientId)};
+        await this.writeEntry(entry, extraWrites);
+        this.publishEntry(entry);
       }
-      const result = await saveEntry();
-      this.recentSaves = this.recentSaves
-        .concat({clientId, result})
-        .slice(-MAX_RECENT_SAVE_COUNT);
-      return result;
     });
   }
 
-  private async persistRecordEntry(
+  private async writeRecordEntry(
     input: RecordInput,
     extraWrites: StorageWrites,
-  ): Promise<void> {
+  ): Promise<QueueEntry> {
     const savedCount = await this.context.storage.read<number>(
       storageKeys.provisionalCount,
     );
@@ -95,22 +83,30 @@ export class SyncQueue {
       provisionalNo: `P-${getDeviceCode(this.deviceId)}-${provisionalCount}`,
     };
     const operation = {type: input.type, request} as RecordOperation;
-    await this.persistEntry(
-      {...operation, ...metadata},
-      {...extraWrites, [storageKeys.provisionalCount]: provisionalCount},
-    );
+    const entry = {...operation, ...metadata};
+    await this.writeEntry(entry, {
+      ...extraWrites,
+      [storageKeys.provisionalCount]: provisionalCount,
+    });
+    return entry;
   }
 
-  private async persistEntry(
+  private writeEntry(
     entry: QueueEntry,
     extraWrites: StorageWrites,
   ): Promise<void> {
-    const {scope, storage, ledgerStore} = this.context;
-    await storage.write({
+    const {scope, storage} = this.context;
+    return storage.write({
       ...extraWrites,
       [getEntryKey(scope.businessId, entry)]: entry,
     });
-    appendEntry(ledgerStore, entry);
+  }
+
+  private publishEntry(entry: QueueEntry): void {
+    appendEntry(this.context.ledgerStore, entry);
+    this.recentSaves = this.recentSaves
+      .concat({clientId: entry.id, record: this.findPendingRecord(entry.id)})
+      .slice(-MAX_RECENT_SAVE_COUNT);
     this.onEntrySaved();
   }
 
@@ -125,15 +121,23 @@ export class SyncQueue {
     };
   }
 
-  private hasEntry(clientId: string): boolean {
-    return this.context.ledgerStore
-      .getState()
-      .entries.some(entry => entry.id === clientId);
+  private isSaved(clientId: string): boolean {
+    const {entries} = this.context.ledgerStore.getState();
+    return (
+      this.recentSaves.some(save => save.clientId === clientId) ||
+      entries.some(entry => entry.id === clientId)
+    );
   }
 
-  private getPendingRecord(clientId: string): DisplayRecord {
+  private findPendingRecord(clientId: string): DisplayRecord | undefined {
     const {view} = this.context.ledgerStore.getState();
-    const record = view?.pendingRecords.find(({id}) => id === clientId);
+    return view?.pendingRecords.find(({id}) => id === clientId);
+  }
+
+  private getSavedRecord(clientId: string): DisplayRecord {
+    const record =
+      this.recentSaves.find(save => save.clientId === clientId)?.record ??
+      this.findPendingRecord(clientId);
     if (!record) {
       throw new Error(
         `clientId=${clientId} was saved before the first snapshot`,

@@ -26,7 +26,7 @@ export function SaveControls(): JSX.Element {
   );
   const isStacked = isLandscape && !isShort;
 
-  async function saveSale(): Promise<void> {
+  function saveSale(): void {
     const sale = checkout.store.getState().isSaving
       ? undefined
       : validateDraft();
@@ -41,11 +41,10 @@ export function SaveControls(): JSX.Element {
         change: formatYuan(sale.change),
       },
     );
-    const record = await checkout.saveSale(sale.request);
-    if (record) {
+    checkout.saveSale(sale.request, record => {
       showToast(message);
       printAfterSave(record);
-    }
+    });
   }
 
   return (
