@@ -23,6 +23,7 @@ import {Button} from './Button';
 import {DiscardChangesDialog} from './DiscardChangesDialog';
 import {Text} from './Text';
 import {IsInSheetContext} from './TextInput';
+import {useStableElement} from './useStableElement';
 
 const ANIMATION_CONFIG = {duration: 160};
 const FULL_HEIGHT_SNAP_POINTS = ['92%'];
@@ -135,6 +136,8 @@ export function Sheet({
       )}
     </View>
   );
+  // The library's components are slow to render, and a keypad tap changes only the content.
+  const stableContent = useStableElement(content);
 
   return (
     <BottomSheetModal
@@ -155,10 +158,10 @@ export function Sheet({
       topInset={insets.top}
       style={{marginHorizontal: Math.max(0, (width - maxWidth) / 2)}}>
       {isFullHeight ? (
-        content
+        stableContent
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          {content}
+          {stableContent}
         </BottomSheetScrollView>
       )}
     </BottomSheetModal>
