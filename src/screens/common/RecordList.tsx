@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useState, type JSX} from 'react';
+import {useLayoutEffect, useRef, useState, type JSX} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors} from '../../constants/colors';
 import {selectRecordColumns} from './recordColumns';
@@ -34,21 +34,32 @@ export function RecordList({
   footer,
   onEndReached,
 }: RecordListProps): JSX.Element {
+  const containerRef = useRef<View>(null);
   const [width, setWidth] = useState(0);
   const [isAtTop, setIsAtTop] = useState(true);
   const columns = selectRecordColumns(width, {hasBuyer, hasOutstanding});
+
+  // The rows wait for the width, which a device measures here before it draws the first frame.
+  useLayoutEffect(() => {
+    containerRef.current?.measure((_x, _y, measuredWidth) =>
+      setWidth(measuredWidth),
+    );
+  }, []);
+
   return (
     <View
+      ref={containerRef}
       style={styles.container}
       // A hidden screen reports a width of 0.
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}>
-      {items.length === 0 ? (
+      {items.length === 0 && (
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.emptyContent}>
           {emptyState}
         </ScrollView>
-      ) : (
+      )}
+      {items.length > 0 && width > 0 && (
         <>
           {columns.isTable && (
             <RecordTableHeader
