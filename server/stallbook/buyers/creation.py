@@ -2,7 +2,8 @@
 
 from datetime import datetime
 from typing import Any
-from uuid import uuid4
+
+from uuid_utils.compat import uuid7
 
 from stallbook.buyers.schemas import Buyer, BuyerCreate
 from stallbook.buyers.service import load_buyer
@@ -78,7 +79,7 @@ def _build_opening_records(
     amounts = {RecordType.SALE: request.opening_debt, RecordType.DEPOSIT: request.opening_deposit}
     return [
         {
-            "id": uuid4(),
+            "id": uuid7(),
             "type": record_type,
             "receipt_no": write.take_receipt_no(),
             "buyer_id": request.client_id,

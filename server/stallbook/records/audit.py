@@ -1,9 +1,10 @@
 """Writes and reads the audit trail of a record."""
 
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import bindparam, insert, select
+from uuid_utils.compat import uuid7
 
 from stallbook.ledger.enums import AuditAction
 from stallbook.models import audit_events
@@ -27,7 +28,7 @@ def build_audit_event(
     """Build the column values of an event by the write's user at the write's time."""
     return {
         "business_id": write.business_id,
-        "id": uuid4(),
+        "id": uuid7(),
         "record_id": record_id,
         "action": action,
         "user_id": write.user_id,
