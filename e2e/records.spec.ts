@@ -210,6 +210,30 @@ test('editing a repayment replaces it', async ({app, owner}) => {
   expect(await owner.getBuyer(buyer)).toMatchObject({debtBalance: 3_000});
 });
 
+test("editing a repayment's method keeps its write-off after a later sale", async ({
+  app,
+  owner,
+}) => {
+  const buyer = await owner.createBuyer();
+  await owner.createSale(buyer, {total: 30_560});
+  const repayment = await owner.createRepayment(buyer, {
+    received: 30_000,
+    maxWriteOff: 560,
+  });
+  await owner.createSale(buyer, {total: 20_000});
+  await app.open(owner);
+  await openRecord(app, repayment);
+
+  await app.getButton('Edit').click();
+  const sheet = await app.waitForDialog('Repay');
+  await sheet.getByRole('radio', {name: 'Transfer'}).click();
+  await app.getButton('Confirm repayment').click();
+  await confirmEdit(app, repayment);
+
+  await expect(getField(app, 'Audit trail')).toContainText('Replaces No.2');
+  expect(await owner.getBuyer(buyer)).toMatchObject({debtBalance: 20_000});
+});
+
 test('editing a deposit replaces it', async ({app, page, owner}) => {
   const buyer = await owner.createBuyer();
   const deposit = await owner.createDeposit(buyer, {amount: 10_000});

@@ -55,6 +55,16 @@ describe('previewRepayment', () => {
     ).toBe(0);
   });
 
+  test.each([
+    ['is kept when the remainder is over the limit', 10_000, 560],
+    ['is not raised to a larger remainder', 29_600, 560],
+    ['is lowered to a smaller remainder', 30_300, 260],
+  ])('an approved write-off %s', (_description, received, expected) => {
+    const fields = {received, isRoundOffOn: true, approvedWriteOff: 560};
+
+    expect(previewDraft(fields).writeOff).toBe(expected);
+  });
+
   test('adds the excess to the deposit', () => {
     expect(previewDraft({received: 31_000})).toMatchObject({
       excessAmount: 440,

@@ -1,5 +1,5 @@
 import type {PaymentMethod, SaleStatus} from '../api/generated';
-import {MAX_AMOUNT, MAX_WRITE_OFF} from '../constants/limits';
+import {MAX_AMOUNT} from '../constants/limits';
 import type {BuyerAccount, OpenSale} from '../types/ledger';
 import {
   allocateRepayment,
@@ -20,6 +20,8 @@ interface RepaymentDraft {
   received: number;
   method: PaymentMethod;
   isRoundOffOn: boolean;
+  /** The write-off of the repayment being corrected, which later sales neither block nor raise. */
+  approvedWriteOff?: number;
 }
 
 export interface RepaymentPreview extends RepaymentAllocation<OpenSale> {
@@ -41,16 +43,19 @@ export function getRepaymentLimit(
 /** `isRoundOffOn` has an effect only where round-off is allowed. */
 export function previewRepayment(
   {debtBalance, depositBalance, openSales}: BuyerBalances,
-  {received, method, isRoundOffOn}: RepaymentDraft,
+  {received, method, isRoundOffOn, approvedWriteOff}: RepaymentDraft,
 ): RepaymentPreview {
+  const debtToSettle = approvedWriteOff
+    ? Math.min(debtBalance, received + approvedWriteOff)
+    : debtBalance;
   const roundOff =
     received > 0
-      ? getRoundOffAvailability(debtBalance, received)
+      ? getRoundOffAvailability(debtToSettle, received)
       : 'not_needed';
   const allocation = allocateRepayment(
     openSales,
     received,
-    isRoundOffOn && roundOff === 'allowed' ? MAX_WRITE_OFF : 0,
+    isRoundOffOn && roundOff === 'allowed' ? debtToSettle - received : 0,
   );
   const {debtChange, depositChange} = calculateRepaymentChanges(
     {received, method},

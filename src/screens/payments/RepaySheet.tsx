@@ -6,6 +6,7 @@ import {formatYuan} from '../../ledger/money';
 import {
   getRepaymentLimit,
   previewRepayment,
+  type RepaymentPreview,
 } from '../../ledger/repaymentPreview';
 import {CorrectionDialog} from '../records/CorrectionDialog';
 import {AllocationPreview} from './AllocationPreview';
@@ -28,15 +29,32 @@ export function RepaySheet(props: PaymentFormProps<'repayment'>): JSX.Element {
   );
   const [isConfirmingExcess, setIsConfirmingExcess] = useState(false);
   const limit = getRepaymentLimit(balances, method);
+  const isOriginalBuyer = form.requestFields.buyerId === request?.buyerId;
+
+  function previewAmount(received: number): RepaymentPreview {
+    const isOriginalPayment = isOriginalBuyer && received === request.received;
+    return previewRepayment(balances, {
+      received,
+      method,
+      isRoundOffOn,
+      approvedWriteOff: isOriginalPayment ? request.maxWriteOff : undefined,
+    });
+  }
+
+  function getAmountError(received: number): string | undefined {
+    if (received > limit) {
+      return t('payments.repayment.overDeposit', {limit: formatYuan(limit)});
+    }
+    return previewAmount(received).depositAfter < 0
+      ? t('errors.api.negative_deposit_balance')
+      : undefined;
+  }
+
   const amount = useAmountField(
     Math.min(request?.received ?? 0, limit),
     getAmountError,
   );
-  const preview = previewRepayment(balances, {
-    received: amount.value,
-    method,
-    isRoundOffOn,
-  });
+  const preview = previewAmount(amount.value);
   const excessMessage =
     preview.excessAmount > 0
       ? t('payments.excess.message', {
@@ -45,16 +63,6 @@ export function RepaySheet(props: PaymentFormProps<'repayment'>): JSX.Element {
           excess: formatYuan(preview.excessAmount),
         })
       : undefined;
-
-  function getAmountError(received: number): string | undefined {
-    if (received > limit) {
-      return t('payments.repayment.overDeposit', {limit: formatYuan(limit)});
-    }
-    const draft = {received, method, isRoundOffOn};
-    return previewRepayment(balances, draft).depositAfter < 0
-      ? t('errors.api.negative_deposit_balance')
-      : undefined;
-  }
 
   function changeMethod(nextMethod: PaymentMethod): void {
     const nextLimit = getRepaymentLimit(balances, nextMethod);
