@@ -41,7 +41,6 @@ export function DocumentRow({
   const style = [styles.row, kind === 'header' && styles.header];
   const content = (
     <>
-      {' '}
       <View style={styles.fill}>
         <Text {...TEXT_PROPS[kind]}>{title}</Text>
         {captions.map(caption => (
