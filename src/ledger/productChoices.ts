@@ -1,18 +1,17 @@
 import type {ProductPrice} from '../api/generated';
 import type {DraftLine} from '../types/saleDraft';
 import {parseMoney} from './money';
+import {getProductKey} from './productPrices';
 
 /** Returns `preferredPrices`, then the prices of the products that are only in `otherPrices`. */
 export function combinePrices(
   preferredPrices: readonly ProductPrice[],
   otherPrices: readonly ProductPrice[],
 ): ProductPrice[] {
-  const preferredProducts = new Set(
-    preferredPrices.map(price => price.product),
-  );
+  const preferredKeys = new Set(preferredPrices.map(getProductKey));
   return [
     ...preferredPrices,
-    ...otherPrices.filter(price => !preferredProducts.has(price.product)),
+    ...otherPrices.filter(price => !preferredKeys.has(getProductKey(price))),
   ];
 }
 
@@ -20,7 +19,8 @@ export function findPrice(
   prices: readonly ProductPrice[],
   product: string,
 ): ProductPrice | undefined {
-  return prices.find(price => price.product === product);
+  const key = getProductKey({product});
+  return prices.find(price => getProductKey(price) === key);
 }
 
 /** Returns the business's newer price in fen, while `line` still has the buyer's last price. */

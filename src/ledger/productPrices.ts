@@ -1,5 +1,16 @@
 import type {ProductPrice} from '../api/generated';
 import type {DisplaySale} from '../types/ledger';
+import {normalizeName} from './names';
+
+// Every save compares up to 500 products, and normalization is a slow native call on Hermes.
+const keysByProduct = new Map<string, string>();
+
+/** Spellings that differ only in case, width or spacing have the same key, as on the server. */
+export function getProductKey({product}: {product: string}): string {
+  const key = keysByProduct.get(product) ?? normalizeName(product);
+  keysByProduct.set(product, key);
+  return key;
+}
 
 /** Returns one price per line, newest first. A sale's last line counts as its newest. */
 export function getProductPrices(sale: DisplaySale): ProductPrice[] {
@@ -27,12 +38,13 @@ export function mergeProductPrices(
   );
   const pricesByProduct = new Map<string, ProductPrice>();
   for (const price of sortedPrices) {
-    const newerPrice = pricesByProduct.get(price.product);
+    const key = getProductKey(price);
+    const newerPrice = pricesByProduct.get(key);
     if (!newerPrice) {
-      pricesByProduct.set(price.product, price);
+      pricesByProduct.set(key, price);
     } else if (newerPrice.tarePerPackage === null) {
       const {tarePerPackage} = price;
-      pricesByProduct.set(price.product, {...newerPrice, tarePerPackage});
+      pricesByProduct.set(key, {...newerPrice, tarePerPackage});
     }
   }
   return [...pricesByProduct.values()].slice(0, maxCount);
