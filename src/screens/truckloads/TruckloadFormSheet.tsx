@@ -41,7 +41,8 @@ export function TruckloadFormSheet({
   const isOnline = useIsOnline();
   const today = useToday();
   const [truckloadId] = useState(() => truckload?.id ?? generateClientId());
-  const [arrivedOn, setArrivedOn] = useState(truckload?.arrivedOn ?? today);
+  const [initialArrivedOn] = useState(truckload?.arrivedOn ?? today);
+  const [arrivedOn, setArrivedOn] = useState(initialArrivedOn);
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const plate = useTextField(truckload?.plate ?? '', NAME_RULES);
   const supplier = useTextField(truckload?.supplier ?? '', NAME_RULES);
@@ -100,9 +101,10 @@ export function TruckloadFormSheet({
         title={t(truckload ? 'truckloads.form.editTitle' : 'truckloads.add')}
         maxWidth={620}
         isLocked={write.isPending}
-        hasUnsavedChanges={[plate, supplier, commission].some(
-          field => field.isDirty,
-        )}
+        hasUnsavedChanges={
+          arrivedOn !== initialArrivedOn ||
+          [plate, supplier, commission].some(field => field.isDirty)
+        }
         onClose={onClose}>
         <View style={styles.fields}>
           <View style={styles.field}>

@@ -48,7 +48,7 @@ export function useSettlementLineForm(
   };
   return {
     values,
-    isDirty: typedLabel.isDirty || values.amount !== initial.amount,
+    isDirty: values.label !== initial.label || values.amount !== initial.amount,
     selectLabel(label) {
       setSelectedLabel(label);
       typedLabel.inputProps.onChangeText('');
