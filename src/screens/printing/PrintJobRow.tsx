@@ -4,7 +4,8 @@ import {View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {ListRow} from '../../components/ListRow';
 import type {Tone} from '../../constants/colors';
-import {useBuyer, useLedgerState} from '../../hooks/useLedger';
+import {useBuyerName} from '../../hooks/useBuyerName';
+import {useLedgerState} from '../../hooks/useLedger';
 import {formatYuan} from '../../ledger/money';
 import {getReceiptTitle} from '../../services/printing/buildRecordReceipt';
 import {findLatestLocalRecord} from '../../services/printing/resolveRecord';
@@ -51,11 +52,11 @@ function RecordJobRow({queuedRecord, badge}: RecordJobRowProps): JSX.Element {
   const record = useLedgerState(state =>
     findLatestLocalRecord(state, queuedRecord),
   );
-  const buyer = useBuyer(record.buyerId);
+  const buyerName = useBuyerName(record.buyerId);
   const amount = formatYuan(getRecordAmount(record));
   return (
     <ListRow
-      title={buyer?.name ?? t('terms.walkInBuyer')}
+      title={buyerName}
       subtitle={`${getReceiptTitle(record, t)} ${formatReceiptNo(record)} · ${amount}`}
       trailing={badge}
     />
