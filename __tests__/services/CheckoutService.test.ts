@@ -31,12 +31,16 @@ function enterWalkInSale(digit) {
   pressKey(checkout.store, digit);
 }
 
+function buildDraftRequest() {
+  const {draft} = checkout.store.getState();
+  return buildSaleRequest(draft, calculateDraftAmounts(draft, 0));
+}
+
 /** Resolves with the saved record, or with null if the save failed. */
 async function saveDraft() {
-  const {draft} = checkout.store.getState();
   let savedRecord = null;
   await checkout.saveSale(
-    buildSaleRequest(draft, calculateDraftAmounts(draft, 0)),
+    buildDraftRequest(),
     record => (savedRecord = record),
   );
   return savedRecord;
@@ -135,6 +139,17 @@ test('input during a save that fails does not change that sale', async () => {
 
   expect(await saving).toBeNull();
   expect(checkout.store.getState().draft).toBe(draft);
+});
+
+test('an error in onSaved does not report the sale as unsaved', async () => {
+  enterWalkInSale('5');
+
+  const saving = checkout.saveSale(buildDraftRequest(), () => {
+    throw new Error('Injected failure');
+  });
+
+  await expect(saving).rejects.toThrow('Injected failure');
+  expect(checkout.store.getState().failedWrite).toBeNull();
 });
 
 test('a failed draft write is reported until one succeeds', async () => {

@@ -25,8 +25,8 @@ interface CheckoutContext extends Pick<SyncService, 'queue' | 'ledgerStore'> {
 /**
  * Keeps the drafts of `store` in storage, and saves the current one as a sale.
  *
- * Draft writes and saves run one at a time, and a write reads the store only when its turn comes.
- * A late write therefore cannot bring back a saved draft, whose `clientId` is used up.
+ * Draft writes and saves run one at a time, and a write reads the store only once it holds the mutex.
+ * A late write therefore cannot bring back a saved draft, whose `clientId` is already queued.
  */
 export class CheckoutService {
   private readonly runExclusive = createMutex();
@@ -73,18 +73,25 @@ export class CheckoutService {
     const {queue, scope} = this.context;
     beginSave(this.store);
     return this.runExclusive(async () => {
-      const draft = createDraft();
+      const nextDraft = createDraft();
       const {suspendedDrafts} = this.store.getState();
       const options: SaveOptions = {
-        extraWrites: buildDraftWrites(scope, {draft, suspendedDrafts}),
+        extraWrites: buildDraftWrites(scope, {
+          draft: nextDraft,
+          suspendedDrafts,
+        }),
         onSaved: record => {
-          completeSave(this.store, draft);
+          completeSave(this.store, nextDraft);
           onSaved(record);
         },
       };
       try {
         await queue.saveRecord({type: 'sale', request}, options);
-      } catch {
+      } catch (error) {
+        if (!this.store.getState().isSaving) {
+          // The sale is queued, so it must not be reported as unsaved and entered again.
+          throw error;
+        }
         failSave(this.store);
       }
     });

@@ -16,6 +16,20 @@ afterEach(() => jest.clearAllTimers());
 
 const DRAFT_KEY = 'draft';
 
+test('onSaved runs before a render that the new entry schedules', async () => {
+  const {buyer, sync} = await setUpSync();
+  const steps = [];
+  sync.ledgerStore.subscribe(() =>
+    Promise.resolve().then(() => steps.push('render')),
+  );
+
+  await sync.queue.saveRecord(buildSaleOperation(buyer), {
+    onSaved: () => steps.push('onSaved'),
+  });
+
+  expect(steps.slice(0, 2)).toEqual(['onSaved', 'render']);
+});
+
 test('a double tap on Save queues one entry', async () => {
   const {buyer, network, sync} = await setUpSync();
   network.setMode('airplane');

@@ -164,8 +164,8 @@ export class PrintQueue {
       printedAt: new Date(sync.getTime()).toISOString(),
       deviceId,
     };
-    const isStored = await this.jobs.save([doneJob], writes =>
-      sync.queue.saveOperation({type: 'print_event', request}, writes),
+    const isStored = await this.jobs.save([doneJob], extraWrites =>
+      sync.queue.saveOperation({type: 'print_event', request}, {extraWrites}),
     );
     if (!isStored) {
       await this.jobs.save([{...doneJob, error: 'event_not_stored'}]);

@@ -55,7 +55,7 @@ export class SyncQueue {
 
   saveOperation(
     operation: OtherOperation,
-    extraWrites: StorageWrites = {},
+    {extraWrites = {}}: Pick<SaveOptions, 'extraWrites'> = {},
   ): Promise<void> {
     const {clientId} = operation.request;
     return this.runExclusive(async () => {
