@@ -1,13 +1,17 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {
   createNavigationContainerRef,
   NavigationContainer,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {act, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Text, View} from 'react-native';
 import {createStore} from 'zustand/vanilla';
 import {useStoreWhileFocused} from '../../src/hooks/useStoreWhileFocused';
 
+jest.useFakeTimers();
+
+const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
 function Debt({store}) {
@@ -19,18 +23,35 @@ function getDebtText() {
   return screen.getByTestId('debt', {includeHiddenElements: true});
 }
 
+/** Nests a stack in a tab, as the app's sections do. */
 function renderDebtScreen() {
   const store = createStore(() => ({debt: 100}));
   const navigation = createNavigationContainerRef();
   render(
     <NavigationContainer ref={navigation}>
-      <Stack.Navigator>
-        <Stack.Screen name="Debt">{() => <Debt store={store} />}</Stack.Screen>
-        <Stack.Screen name="Other">{() => <View />}</Stack.Screen>
-      </Stack.Navigator>
+      <Tabs.Navigator>
+        <Tabs.Screen name="Section">
+          {() => (
+            <Stack.Navigator>
+              <Stack.Screen name="Debt">
+                {() => <Debt store={store} />}
+              </Stack.Screen>
+              <Stack.Screen name="PushedScreen">{() => <View />}</Stack.Screen>
+            </Stack.Navigator>
+          )}
+        </Tabs.Screen>
+        <Tabs.Screen name="OtherSection">{() => <View />}</Tabs.Screen>
+      </Tabs.Navigator>
     </NavigationContainer>,
   );
   return {store, navigation};
+}
+
+function changeDebtBehind(routeName) {
+  const {store, navigation} = renderDebtScreen();
+  act(() => navigation.navigate(routeName));
+  act(() => store.setState({debt: 200}));
+  return navigation;
 }
 
 test('a focused screen shows a change', () => {
@@ -41,21 +62,29 @@ test('a focused screen shows a change', () => {
   expect(getDebtText()).toHaveTextContent('200');
 });
 
-test('a covered screen does not render for a change', () => {
-  const {store, navigation} = renderDebtScreen();
-  act(() => navigation.navigate('Other'));
+describe.each(['PushedScreen', 'OtherSection'])(
+  'a screen behind %s',
+  routeName => {
+    test('does not render for a change', () => {
+      changeDebtBehind(routeName);
 
-  act(() => store.setState({debt: 200}));
+      expect(getDebtText()).toHaveTextContent('100');
+    });
 
-  expect(getDebtText()).toHaveTextContent('100');
-});
+    test('shows the change when it regains the focus', () => {
+      const navigation = changeDebtBehind(routeName);
 
-test('a screen that regains the focus shows the changes made meanwhile', () => {
-  const {store, navigation} = renderDebtScreen();
-  act(() => navigation.navigate('Other'));
-  act(() => store.setState({debt: 200}));
+      act(() => navigation.goBack());
 
-  act(() => navigation.goBack());
+      expect(getDebtText()).toHaveTextContent('200');
+    });
+  },
+);
+
+test('a screen shows a change as soon as the back gesture reveals it', () => {
+  changeDebtBehind('PushedScreen');
+
+  fireEvent(getDebtText(), 'willAppear');
 
   expect(getDebtText()).toHaveTextContent('200');
 });
