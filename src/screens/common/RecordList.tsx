@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useLayoutEffect, useRef, useState, type JSX} from 'react';
+import {useLayoutEffect, useReducer, useRef, useState, type JSX} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors} from '../../constants/colors';
 import {selectRecordColumns} from './recordColumns';
@@ -24,6 +24,11 @@ export interface RecordListProps {
   onEndReached?(): void;
 }
 
+/** A hidden screen reports a width of 0. */
+function keepVisibleWidth(width: number, measuredWidth: number): number {
+  return measuredWidth || width;
+}
+
 /** A virtualized list of records, which is a table wherever its pane is wide enough. */
 export function RecordList({
   items,
@@ -35,14 +40,14 @@ export function RecordList({
   onEndReached,
 }: RecordListProps): JSX.Element {
   const containerRef = useRef<View>(null);
-  const [width, setWidth] = useState(0);
+  const [width, updateWidth] = useReducer(keepVisibleWidth, 0);
   const [isAtTop, setIsAtTop] = useState(true);
   const columns = selectRecordColumns(width, {hasBuyer, hasOutstanding});
 
   // The rows wait for the width, which a device measures here before it draws the first frame.
   useLayoutEffect(() => {
     containerRef.current?.measure((_x, _y, measuredWidth) =>
-      setWidth(measuredWidth),
+      updateWidth(measuredWidth),
     );
   }, []);
 
@@ -50,8 +55,7 @@ export function RecordList({
     <View
       ref={containerRef}
       style={styles.container}
-      // A hidden screen reports a width of 0.
-      onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}>
+      onLayout={({nativeEvent}) => updateWidth(nativeEvent.layout.width)}>
       {items.length === 0 && (
         <ScrollView
           keyboardShouldPersistTaps="handled"
