@@ -91,12 +91,12 @@ def load_settings_or_exit(settings_class: type[SettingsT]) -> SettingsT:
     try:
         return settings_class()
     except ValidationError as error:
-        problems = [_describe_problem(details) for details in error.errors()]
-        print("Fix these environment variables:", *problems, sep="\n  ", file=sys.stderr)
+        error_messages = [_describe_error(details) for details in error.errors()]
+        print("Fix these environment variables:", *error_messages, sep="\n  ", file=sys.stderr)
         sys.exit(STARTUP_FAILURE_STATUS)
 
 
-def _describe_problem(details: ErrorDetails) -> str:
+def _describe_error(details: ErrorDetails) -> str:
     message = "not set" if details["type"] == "missing" else details["msg"]
     variable_names = [str(field_name).upper() for field_name in details["loc"]]
     return ": ".join([*variable_names, message.removeprefix("Value error, ")])

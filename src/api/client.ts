@@ -83,10 +83,8 @@ function addGetRetries(http: AxiosInstance): void {
 
 /** A captive portal answers any request with its own page and status 200. */
 function rejectForeignResponse(response: AxiosResponse): AxiosResponse {
-  if (
-    !response.headers['x-request-id'] ||
-    typeof (response.data || null) !== 'object'
-  ) {
+  const isEmptyOrParsed = !response.data || typeof response.data === 'object';
+  if (!response.headers['x-request-id'] || !isEmptyOrParsed) {
     throw new ConnectionError(
       `Response with status=${response.status} is not from the API`,
     );

@@ -1,4 +1,4 @@
-import {useLayoutEffect, useState, type JSX} from 'react';
+import {useLayoutEffect, useMemo, useState, type JSX} from 'react';
 import {createStore, useStore, type StoreApi} from 'zustand';
 
 type ElementStore = StoreApi<{element: JSX.Element}>;
@@ -10,7 +10,7 @@ type ElementStore = StoreApi<{element: JSX.Element}>;
 export function useStableElement(element: JSX.Element): JSX.Element {
   const [store] = useState<ElementStore>(() => createStore(() => ({element})));
   useLayoutEffect(() => store.setState({element}), [element, store]);
-  return <StoredElement store={store} />;
+  return useMemo(() => <StoredElement store={store} />, [store]);
 }
 
 function StoredElement({store}: {store: ElementStore}): JSX.Element {

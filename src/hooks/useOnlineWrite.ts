@@ -12,7 +12,7 @@ interface OnlineWriteOptions<Input, Result> {
   send(api: StallbookApi, input: Input): Promise<{data: Result}>;
   onSuccess?(result: Result): void;
   movesMoney?: boolean;
-  /** Lets `UnansweredWriteGate` settle this write if its form closes without an answer. */
+  /** Lets `UnansweredWriteGate` look up this write's outcome if its form closes without an answer. */
   trackedWrite?: TrackedWrite;
 }
 
@@ -27,7 +27,7 @@ export interface OnlineWrite<Input> {
   errorMessage: string | undefined;
 }
 
-/** A write that needs a connection. It settles after the next pull, so screens are current. */
+/** A write that needs a connection. It completes after the next pull, so screens are current. */
 export function useOnlineWrite<Input = void, Result = unknown>({
   send,
   onSuccess,

@@ -52,12 +52,12 @@ export function findVoidBlocker(
 }
 
 function findLinkBlocker(links: readonly RecordLink[]): Blocker | undefined {
-  const validLinks = links.filter(link => !link.voided);
-  const creditNotes = validLinks.filter(link => link.type === 'credit_note');
+  const nonVoidLinks = links.filter(link => !link.voided);
+  const creditNotes = nonVoidLinks.filter(link => link.type === 'credit_note');
   if (creditNotes.length > 0) {
     return {code: 'record_has_credit_notes', records: creditNotes};
   }
-  const repayments = validLinks.filter(link => link.type === 'repayment');
+  const repayments = nonVoidLinks.filter(link => link.type === 'repayment');
   return repayments.length > 0
     ? {code: 'sale_has_allocations', records: repayments}
     : undefined;

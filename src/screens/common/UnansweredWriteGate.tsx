@@ -30,7 +30,7 @@ export function UnansweredWriteGate({
 }: UnansweredWriteGateProps): ReactNode {
   const {t} = useTranslation();
   const {unansweredWrites} = useBusinessServices();
-  const [isSettled, setIsSettled] = useState(false);
+  const [isAcknowledged, setIsAcknowledged] = useState(false);
   const stored = useAsyncResource(
     useCallback(
       async () => ({write: await unansweredWrites.loadWrite(subject)}),
@@ -51,14 +51,14 @@ export function UnansweredWriteGate({
     return null;
   }
   const {write} = stored.value;
-  if (!write || isSettled) {
+  if (!write || isAcknowledged) {
     return children;
   }
   return (
     <OutcomeDialog
       write={write}
       onSaved={() => (onSaved ? onSaved(write.rowId) : onClose())}
-      onNotSaved={() => setIsSettled(true)}
+      onNotSaved={() => setIsAcknowledged(true)}
       onClose={onClose}
     />
   );

@@ -35,7 +35,7 @@ export function ReceiptTextSheet({onClose}: {onClose(): void}): JSX.Element {
       onClose();
     },
   });
-  const problem = disabledReason ?? update.errorMessage;
+  const noticeMessage = disabledReason ?? update.errorMessage;
   return (
     <Sheet
       title={t('printing.text.title')}
@@ -59,10 +59,10 @@ export function ReceiptTextSheet({onClose}: {onClose(): void}): JSX.Element {
             hint={t('printing.text.footerHint')}
             {...footer.inputProps}
           />
-          {problem !== undefined && (
+          {noticeMessage !== undefined && (
             <Notice
               tone={disabledReason ? 'warning' : 'danger'}
-              message={problem}
+              message={noticeMessage}
             />
           )}
           <Button

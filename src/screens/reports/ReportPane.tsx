@@ -20,8 +20,13 @@ interface ReportPaneProps extends ReportFilterProps {
   tab: ListTab;
 }
 
-export function ReportPane(props: ReportPaneProps): JSX.Element {
-  const {tab, dates, criteria, onDatesChange, onCriteriaChange} = props;
+export function ReportPane({
+  tab,
+  dates,
+  criteria,
+  onDatesChange,
+  onCriteriaChange,
+}: ReportPaneProps): JSX.Element {
   const {t} = useTranslation();
   const language = useLanguage();
   const today = useToday();
@@ -58,7 +63,13 @@ export function ReportPane(props: ReportPaneProps): JSX.Element {
 
   return (
     <>
-      <FilterStrip {...props} onExport={spreadsheetExport.start} />
+      <FilterStrip
+        dates={dates}
+        criteria={criteria}
+        onDatesChange={onDatesChange}
+        onCriteriaChange={onCriteriaChange}
+        onExport={spreadsheetExport.start}
+      />
       <ReportResults
         // New filters start at the top of the list, with nothing selected.
         key={JSON.stringify(filters)}

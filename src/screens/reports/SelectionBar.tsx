@@ -33,9 +33,9 @@ export function SelectionBar({
   const [isLimitShown, setIsLimitShown] = useState(false);
   const [batch, setBatch] = useState<DisplayRecord[] | null>(null);
   const {records, checkedIds, selectRecords} = selection;
-  const validRows = report.rows.filter(row => !row.voided);
-  const newestRows = validRows.slice(0, MAX_BATCH_PRINT_COUNT);
-  const recordCount = report.totals?.recordCount ?? validRows.length;
+  const nonVoidRows = report.rows.filter(row => !row.voided);
+  const newestRows = nonVoidRows.slice(0, MAX_BATCH_PRINT_COUNT);
+  const recordCount = report.totals?.recordCount ?? nonVoidRows.length;
   const hasSelection = records.length > 0;
   const isAllSelected =
     hasSelection && newestRows.every(row => checkedIds.has(row.id));

@@ -10,18 +10,18 @@ export class PrintJobRepository {
 
   constructor(private readonly context: PrintContext) {}
 
-  list(): readonly PrintJob[] {
+  listJobs(): readonly PrintJob[] {
     return this.context.store.getState().jobs;
   }
 
   /** Adds or replaces `jobs`, and resolves with whether `write` stored them. */
-  save(
+  saveJobs(
     jobs: readonly PrintJob[],
     write = (writes: StorageWrites) => this.context.storage.write(writes),
   ): Promise<boolean> {
     const {scope, store} = this.context;
     const jobsById = new Map(
-      [...this.list(), ...jobs].map(job => [job.id, job]),
+      [...this.listJobs(), ...jobs].map(job => [job.id, job]),
     );
     store.setState({jobs: [...jobsById.values()]});
     const writes = Object.fromEntries(
@@ -30,13 +30,15 @@ export class PrintJobRepository {
     return this.tryWrite(() => write(writes));
   }
 
-  remove(jobs: readonly PrintJob[]): void {
+  removeJobs(jobs: readonly PrintJob[]): void {
     if (jobs.length === 0) {
       return;
     }
     const {scope, store, storage} = this.context;
     const removedIds = new Set(jobs.map(job => job.id));
-    store.setState({jobs: this.list().filter(job => !removedIds.has(job.id))});
+    store.setState({
+      jobs: this.listJobs().filter(job => !removedIds.has(job.id)),
+    });
     const writes = Object.fromEntries(
       jobs.map(job => [getPrintJobKey(scope, job), null]),
     );

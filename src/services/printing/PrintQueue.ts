@@ -21,22 +21,22 @@ export const MAX_HISTORY_JOB_COUNT = 2 * MAX_BATCH_PRINT_COUNT;
 
 /** Prints stored jobs one at a time. No method throws: a failure is the state of its job. */
 export class PrintQueue {
-  private readonly jobs: PrintJobRepository;
+  private readonly repository: PrintJobRepository;
   private readonly runExclusive = createMutex();
 
   constructor(private readonly context: PrintContext) {
-    this.jobs = new PrintJobRepository(context);
+    this.repository = new PrintJobRepository(context);
   }
 
-  /** Fails the job that a restart cut off, which may be partly on paper, and prints the others. */
-  resume(): void {
-    const interruptedJobs = this.jobs
-      .list()
+  /** Fails the job that a restart interrupted, which may be partly on paper, and prints the others. */
+  resumeJobs(): void {
+    const interruptedJobs = this.repository
+      .listJobs()
       .filter(job => job.state === 'printing');
     interruptedJobs.forEach(job => this.failBatch(job, 'interrupted'));
-    this.enqueue(
-      this.jobs
-        .list()
+    this.enqueueJobs(
+      this.repository
+        .listJobs()
         .filter(job => job.state === 'queued')
         .map(job => ({...job, isStale: true})),
     );
@@ -49,9 +49,9 @@ export class PrintQueue {
   ): string {
     const recordIds = new Set<string | null>(records.map(({id}) => id));
     // The new job replaces a failed one, whose Retry would print the record a second time.
-    this.jobs.remove(
-      this.jobs
-        .list()
+    this.repository.removeJobs(
+      this.repository
+        .listJobs()
         .filter(job => isJobFailed(job) && recordIds.has(getJobRecordId(job))),
     );
     return this.addBatch(
@@ -66,7 +66,7 @@ export class PrintQueue {
   }
 
   retryJobs(jobs: readonly PrintJob[]): void {
-    this.enqueue(
+    this.enqueueJobs(
       this.filterStillFailed(jobs).map(job => ({
         ...job,
         state: 'queued',
@@ -77,17 +77,17 @@ export class PrintQueue {
   }
 
   dismissJobs(jobs: readonly PrintJob[]): void {
-    this.jobs.remove(this.filterStillFailed(jobs));
+    this.repository.removeJobs(this.filterStillFailed(jobs));
   }
 
   /** Removes the jobs that have not started. */
   cancelBatch(batchId: string): void {
-    this.jobs.remove(this.listQueuedJobs(batchId));
+    this.repository.removeJobs(this.listQueuedJobs(batchId));
   }
 
   private addBatch(contents: PrintContent[], copies: number): string {
     const batchId = generateClientId();
-    this.enqueue(
+    this.enqueueJobs(
       contents.map(content => ({
         id: generateClientId(),
         batchId,
@@ -102,17 +102,19 @@ export class PrintQueue {
     return batchId;
   }
 
-  private enqueue(jobs: PrintJob[]): void {
+  private enqueueJobs(jobs: PrintJob[]): void {
     if (jobs.length > 0) {
       // A storage failure is reported by `printJob`, which stores each job again.
-      this.jobs.save(jobs);
+      this.repository.saveJobs(jobs);
       this.runExclusive(() => this.printQueuedJobs());
     }
   }
 
   private async printQueuedJobs(): Promise<void> {
     while (!this.context.signal.aborted) {
-      const job = this.jobs.list().find(({state}) => state === 'queued');
+      const job = this.repository
+        .listJobs()
+        .find(({state}) => state === 'queued');
       if (!job) {
         return;
       }
@@ -127,7 +129,9 @@ export class PrintQueue {
     if (!target) {
       return this.failBatch(queuedJob, 'no_printer');
     }
-    if (!(await this.jobs.save([{...queuedJob, state: 'printing'}]))) {
+    if (
+      !(await this.repository.saveJobs([{...queuedJob, state: 'printing'}]))
+    ) {
       return this.failBatch(queuedJob, 'job_not_stored');
     }
     const job = await this.refreshContent(queuedJob);
@@ -153,7 +157,7 @@ export class PrintQueue {
     const {sync, deviceId} = this.context;
     const doneJob: PrintJob = {...job, state: 'done'};
     if (job.content.type === 'document') {
-      await this.jobs.save([doneJob]);
+      await this.repository.saveJobs([doneJob]);
       return;
     }
     const {record} = job.content;
@@ -164,17 +168,17 @@ export class PrintQueue {
       printedAt: new Date(sync.getTime()).toISOString(),
       deviceId,
     };
-    const isStored = await this.jobs.save([doneJob], extraWrites =>
+    const isStored = await this.repository.saveJobs([doneJob], extraWrites =>
       sync.queue.saveOperation({type: 'print_event', request}, {extraWrites}),
     );
     if (!isStored) {
-      await this.jobs.save([{...doneJob, error: 'event_not_stored'}]);
+      await this.repository.saveJobs([{...doneJob, error: 'event_not_stored'}]);
     }
   }
 
   /** Also fails the rest of the job's batch, so that Retry keeps the receipts in order. */
   private failBatch(job: PrintJob, error: PrintErrorCode): void {
-    this.jobs.save(
+    this.repository.saveJobs(
       [job, ...this.listQueuedJobs(job.batchId)].map(batchJob => ({
         ...batchJob,
         state: 'failed',
@@ -185,22 +189,24 @@ export class PrintQueue {
 
   private trimHistory(): void {
     for (const state of ['done', 'failed']) {
-      const jobs = this.jobs.list().filter(job => job.state === state);
-      this.jobs.remove(jobs.slice(0, -MAX_HISTORY_JOB_COUNT));
+      const jobs = this.repository
+        .listJobs()
+        .filter(job => job.state === state);
+      this.repository.removeJobs(jobs.slice(0, -MAX_HISTORY_JOB_COUNT));
     }
   }
 
   private listQueuedJobs(batchId: string): PrintJob[] {
-    return this.jobs
-      .list()
+    return this.repository
+      .listJobs()
       .filter(job => job.batchId === batchId && job.state === 'queued');
   }
 
   /** Reads the current state, so that a double tap on Retry prints once. */
   private filterStillFailed(jobs: readonly PrintJob[]): PrintJob[] {
     const jobIds = new Set(jobs.map(job => job.id));
-    return this.jobs
-      .list()
+    return this.repository
+      .listJobs()
       .filter(job => jobIds.has(job.id) && isJobFailed(job));
   }
 }

@@ -59,7 +59,7 @@ export async function openPrintService(
   }
 
   if (!signal.aborted) {
-    queue.resume();
+    queue.resumeJobs();
     checkStatus();
   }
   return {store, queue, updateSettings, checkStatus};

@@ -36,7 +36,10 @@ export async function flushSyncQueue(context: SyncContext): Promise<void> {
     }
   } finally {
     const currentEntries = ledgerStore.getState().entries;
-    if (entries.some((entry, index) => entry !== currentEntries[index])) {
+    const hasChangedEntry = entries.some(
+      (entry, index) => entry !== currentEntries[index],
+    );
+    if (hasChangedEntry) {
       rebuildView(ledgerStore);
     }
   }

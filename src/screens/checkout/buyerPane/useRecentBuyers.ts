@@ -46,9 +46,10 @@ export function useRecentBuyers(): RecentBuyers {
     reconcileBuyers();
     // Only a pull or a new buyer can change the list, so a save does not scan it.
     return ledgerStore.subscribe(({confirmed, view}, previous) => {
-      const isPull = confirmed?.buyers !== previous.confirmed?.buyers;
-      const isNewBuyer = view?.buyers.size !== previous.view?.buyers.size;
-      if (isPull || isNewBuyer) {
+      const hasConfirmedChange =
+        confirmed?.buyers !== previous.confirmed?.buyers;
+      const hasCountChange = view?.buyers.size !== previous.view?.buyers.size;
+      if (hasConfirmedChange || hasCountChange) {
         reconcileBuyers();
       }
     });

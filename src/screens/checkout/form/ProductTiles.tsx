@@ -26,7 +26,7 @@ export function ProductTiles(): JSX.Element {
   const buyerPrices = useDraftBuyer()?.lastPrices ?? [];
   const businessPrices = useLedger(view => view.productPrices);
   const prices = combinePrices(buyerPrices, businessPrices);
-  // Another device's sale may append a tile, but never moves or reprices one under a finger.
+  // Another device's sale may append a tile, but never moves or reprices an existing one.
   const [initial, setInitial] = useState({buyerId, prices});
   if (initial.buyerId !== buyerId) {
     setInitial({buyerId, prices});
