@@ -1,19 +1,13 @@
 import type {JSX} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ButtonProps} from './Button';
 import {EmptyState} from './EmptyState';
 
 interface ErrorStateProps {
   message: string;
   onRetry(): void;
-  secondaryActions?: ButtonProps[];
 }
 
-export function ErrorState({
-  message,
-  onRetry,
-  secondaryActions = [],
-}: ErrorStateProps): JSX.Element {
+export function ErrorState({message, onRetry}: ErrorStateProps): JSX.Element {
   const {t} = useTranslation();
   return (
     <EmptyState
@@ -23,7 +17,6 @@ export function ErrorState({
       message={message}
       actions={[
         {label: t('common.retry'), icon: 'refresh', onPress: () => onRetry()},
-        ...secondaryActions,
       ]}
     />
   );

@@ -11,8 +11,6 @@ interface SelectFieldProps {
   label: string;
   value: string;
   icon: IconName;
-  hint?: string;
-  error?: string;
   disabled?: boolean;
   onPress(): void;
 }
@@ -22,13 +20,11 @@ export function SelectField({
   label,
   value,
   icon,
-  hint,
-  error,
   disabled = false,
   onPress,
 }: SelectFieldProps): JSX.Element {
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label}>
       <Touchable
         aria-label={`${label} ${value}`}
         disabled={disabled}

@@ -10,7 +10,7 @@ import {getSaleStatus} from './saleTotals';
 
 export type ReportFilters = Omit<
   NonNullable<GetReportData['query']>,
-  'cursor' | 'limit'
+  'receiptNo' | 'cursor' | 'limit'
 >;
 
 export interface ReportScope {
@@ -152,13 +152,12 @@ function belongsToTab(record: DisplayRecord, tab: ReportTab): boolean {
 }
 
 function matchesFilters(record: DisplayRecord, scope: ReportScope): boolean {
-  const {buyer, clerk, truckload, receiptNo} = scope.filters;
+  const {buyer, clerk, truckload} = scope.filters;
   const matchesIds =
     (!buyer || record.buyerId === buyer) &&
     (!clerk || record.createdBy === clerk) &&
     (!truckload ||
-      (record.type === 'sale' && record.truckloadId === truckload)) &&
-    (!receiptNo || record.provisionalNo === receiptNo.trim().toUpperCase());
+      (record.type === 'sale' && record.truckloadId === truckload));
   return matchesIds && isInDateRange(record.createdAt, scope);
 }
 

@@ -58,7 +58,7 @@ function calculateChanges(
   ) {
     return {};
   }
-  if (!sale || filters.clerk || filters.truckload || filters.receiptNo) {
+  if (!sale || filters.clerk || filters.truckload) {
     return null;
   }
   const coveredAmount = amount + writeOff;

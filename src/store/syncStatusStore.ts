@@ -3,7 +3,6 @@ import type {QueueEntry} from '../types/queue';
 
 export interface SyncStatus {
   isOnline: boolean;
-  isSyncing: boolean;
   /** Why the last sync cycle failed; null if it succeeded. */
   error: unknown;
   /** The last buyer created here who turned out to exist already. */
@@ -17,7 +16,6 @@ export type SyncStatusStore = StoreApi<SyncStatus>;
 export function createSyncStatusStore(): SyncStatusStore {
   return createStore<SyncStatus>(() => ({
     isOnline: true,
-    isSyncing: false,
     error: null,
     mergedBuyer: null,
     rejectedEntry: null,

@@ -103,7 +103,6 @@ class Statement(ApiModel):
     movements: list[StatementMovement]
     closing_debt: int
     closing_deposit: int
-    totals: PeriodTotals
     version: int
 
 

@@ -3,16 +3,15 @@
 from uuid import UUID
 
 from stallbook.buyers.schemas import Buyer
+from stallbook.buyers.service import load_buyer
 from stallbook.ledger.balances import calculate_balance_change
-from stallbook.models import buyers, records
+from stallbook.models import records
 from stallbook.records.queries import build_record_amounts, build_records
 from stallbook.reports.filters import SORT_COLUMNS, build_date_condition, select_records
 from stallbook.reports.requests import DateRange
 from stallbook.reports.row_limits import check_row_count
 from stallbook.reports.schemas import Statement, StatementMovement
 from stallbook.reports.sums import RecordSelection, load_record_groups
-from stallbook.reports.totals import calculate_period_totals
-from stallbook.rows import get_row
 from stallbook.transactions import BusinessRead, Caller, read_business
 
 MAX_MOVEMENT_COUNT = 5_000
@@ -24,7 +23,7 @@ async def get_statement(caller: Caller, buyer_id: UUID, date_range: DateRange) -
 
 
 async def load_statement(read: BusinessRead, buyer_id: UUID, date_range: DateRange) -> Statement:
-    buyer = Buyer.model_validate(await get_row(read, buyers, buyer_id))
+    buyer = await load_buyer(read, buyer_id)
     selection = _select_buyer_records(read, buyer, date_range)
     await check_row_count(read, selection, MAX_MOVEMENT_COUNT)
     opening_debt, opening_deposit = await _load_opening_balances(read, buyer, date_range)
@@ -38,7 +37,6 @@ async def load_statement(read: BusinessRead, buyer_id: UUID, date_range: DateRan
         movements=movements,
         closing_debt=movements[-1].running_debt if movements else opening_debt,
         closing_deposit=movements[-1].running_deposit if movements else opening_deposit,
-        totals=calculate_period_totals(await load_record_groups(read, selection)),
         version=read.business.version,
     )
 

@@ -14,7 +14,6 @@ interface ReportListProps extends Pick<
 > {
   report: ReportQuery;
   emptyTitle: string;
-  emptyMessage?: string;
   emptyActions?: ButtonProps[];
   /** Replaces the default text of the offline banner. */
   offlineMessage?: string;
@@ -24,7 +23,6 @@ interface ReportListProps extends Pick<
 export function ReportList({
   report,
   emptyTitle,
-  emptyMessage,
   emptyActions,
   offlineMessage,
   ...listProps
@@ -52,7 +50,6 @@ export function ReportList({
             <EmptyState
               icon="text-box-search-outline"
               title={emptyTitle}
-              message={emptyMessage}
               actions={emptyActions}
             />
           ) : (

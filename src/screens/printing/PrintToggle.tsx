@@ -1,13 +1,11 @@
 import type {JSX} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {StyleProp, ViewStyle} from 'react-native';
 import {ToggleRow} from '../../components/ToggleRow';
 import {useIsPrintEnabled} from '../../hooks/usePrinting';
 import {useUpdatePrintSettings} from './useUpdatePrintSettings';
 
 interface PrintToggleProps {
   isIconOnly?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** One remembered switch, shared by every record form. */

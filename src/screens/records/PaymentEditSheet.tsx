@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type JSX} from 'react';
+import type {JSX} from 'react';
 import type {Deposit, Repayment} from '../../api/generated';
 import type {SectionNavigation} from '../../navigation/types';
-import {generateClientId} from '../../utils/ids';
 import {DepositSheet} from '../payments/DepositSheet';
 import {RepaySheet} from '../payments/RepaySheet';
 
@@ -17,8 +16,7 @@ export function PaymentEditSheet({
   onClose,
 }: PaymentEditSheetProps): JSX.Element {
   const navigation = useNavigation<SectionNavigation>();
-  const [clientId] = useState(generateClientId);
-  const {buyerId, note} = record;
+  const {clientId, buyerId, note} = record;
   const sheetProps = {
     buyerId,
     onSaved: (recordId: string) => navigation.setParams({recordId}),

@@ -36,18 +36,16 @@ export class SyncLoop {
       return;
     }
     clearTimeout(this.timer);
-    statusStore.setState({isSyncing: true});
     try {
       await runCycle();
       this.failureCount = 0;
-      statusStore.setState({isSyncing: false, isOnline: true, error: null});
+      statusStore.setState({isOnline: true, error: null});
       if (!isSocketLive()) {
         this.scheduleCycle(POLL_INTERVAL_MS);
       }
     } catch (error) {
       this.failureCount += 1;
       statusStore.setState({
-        isSyncing: false,
         isOnline: !(error instanceof ConnectionError),
         error,
       });
