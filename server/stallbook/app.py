@@ -20,10 +20,11 @@ from stallbook.middleware.cache_control import CacheControlMiddleware
 from stallbook.middleware.request_log import RequestLogMiddleware
 from stallbook.routers import ROUTERS
 from stallbook.schemas import ErrorResponse
+from stallbook.spreadsheets.downloads import XLSX_MEDIA_TYPE
 
 MIN_GZIP_BYTES = 4096
 # An .xlsx file is a zip archive.
-COMPRESSED_MEDIA_TYPES = ("application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",)
+COMPRESSED_MEDIA_TYPES = (XLSX_MEDIA_TYPE,)
 
 
 @asynccontextmanager

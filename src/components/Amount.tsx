@@ -1,7 +1,7 @@
 import type {JSX} from 'react';
 import {StyleSheet} from 'react-native';
-import {typography} from '../constants/typography';
 import {formatMoney, formatYuan} from '../ledger/money';
+import {calculateFontSize} from './calculateFontSize';
 import {Text, type TextProps} from './Text';
 
 interface AmountProps extends Omit<TextProps, 'children'> {
@@ -22,9 +22,7 @@ export function Amount({
   ...props
 }: AmountProps): JSX.Element {
   const text = hasSymbol ? formatYuan(fen) : formatMoney(fen);
-  const fontSize = Math.floor(
-    typography[variant].fontSize * Math.min(1, fitLength / text.length),
-  );
+  const fontSize = calculateFontSize(variant, text, fitLength);
   return (
     <Text
       variant={variant}

@@ -2,7 +2,7 @@ import type {JSX} from 'react';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {colors} from '../constants/colors';
 import {radii, sizes, spacing} from '../constants/spacing';
-import {typography} from '../constants/typography';
+import {calculateFontSize} from './calculateFontSize';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -36,9 +36,7 @@ export function NumberField({
 }: NumberFieldProps): JSX.Element {
   const variant = isLarge ? 'amount' : 'title';
   const shownText = text || placeholder;
-  const fontSize = Math.floor(
-    typography[variant].fontSize * Math.min(1, fitLength / shownText.length),
-  );
+  const fontSize = calculateFontSize(variant, shownText, fitLength);
   return (
     <Touchable
       aria-label={`${label} ${shownText}`}

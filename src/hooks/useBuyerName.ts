@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {findBuyer, useLedgerState} from './useLedger';
+import {findBuyer} from '../store/ledgerStore';
+import {useLedgerState} from './useLedger';
 
 /** A null `buyerId` is the walk-in buyer, and an undefined one has not been chosen. */
 export function useBuyerName(buyerId: string | null | undefined): string {

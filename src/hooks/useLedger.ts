@@ -1,5 +1,6 @@
 import type {Member} from '../api/generated';
-import type {LedgerState} from '../store/ledgerStore';
+import {findMember} from '../ledger/members';
+import {findBuyer, type LedgerState} from '../store/ledgerStore';
 import type {BuyerAccount, LedgerView} from '../types/ledger';
 import {useBusinessServices} from './useServices';
 import {useStoreWhileFocused} from './useStoreWhileFocused';
@@ -23,16 +24,6 @@ export function useLedger<Selected>(
   });
 }
 
-/** Follows the id of a merged duplicate to the existing buyer. */
-export function findBuyer(
-  {view, buyerIdMappings}: LedgerState,
-  buyerId: string | null | undefined,
-): BuyerAccount | undefined {
-  return buyerId
-    ? view?.buyers.get(buyerIdMappings[buyerId] ?? buyerId)
-    : undefined;
-}
-
 export function useBuyer(
   buyerId: string | null | undefined,
 ): BuyerAccount | undefined {
@@ -43,9 +34,7 @@ export function useMember(
   userId: string | null | undefined,
 ): Member | undefined {
   return useLedger(({members}) =>
-    userId
-      ? [...members.values()].find(member => member.userId === userId)
-      : undefined,
+    userId ? findMember(members, userId) : undefined,
   );
 }
 

@@ -2,7 +2,7 @@ import type {SaleCreate, SaleLineCreate} from '../api/generated';
 import type {DraftLine, SaleDraft} from '../types/saleDraft';
 import {sumBy} from './decimal';
 import {parseMoney} from './money';
-import {formatQuantity, parseQuantity} from './quantity';
+import {normalizeQuantity} from './quantity';
 import {calculateLineAmount} from './saleTotals';
 
 export type SaleRequest = Omit<SaleCreate, 'deviceId'>;
@@ -90,7 +90,7 @@ export function buildSaleRequest(
 function buildLineRequest(line: DraftLine): SaleLineCreate {
   return {
     product: line.product,
-    qty: formatQuantity(parseQuantity(line.quantityText)),
+    qty: normalizeQuantity(line.quantityText),
     unit: line.unit,
     unitPrice: parseMoney(line.priceText) ?? 0,
     weighing: line.weighing,

@@ -23,3 +23,10 @@ export function isLastOwner(
   );
   return owners.length === 1 && owners[0]?.id === memberId;
 }
+
+export function findMember(
+  members: ReadonlyMap<string, Member>,
+  userId: string,
+): Member | undefined {
+  return [...members.values()].find(member => member.userId === userId);
+}

@@ -6,18 +6,12 @@ import type {
 } from '../types/ledger';
 import type {QueueEntryOf, RecordOperation} from '../types/queue';
 import {allocateRepayment, calculateRepaymentChanges} from './allocation';
-import type {BuyerBalances} from './repaymentPreview';
+import {ZERO_BALANCES, type BuyerBalances} from './repaymentPreview';
 import {calculateLineAmount, getSaleStatus} from './saleTotals';
 
 export type RecordEntry = QueueEntryOf<RecordOperation['type']>;
 
 type CommonFields = Omit<DisplayRecord, 'type' | 'buyerId'>;
-
-const WALK_IN_BALANCES: BuyerBalances = {
-  debtBalance: 0,
-  depositBalance: 0,
-  openSales: [],
-};
 
 /** Returns the amount that the buyer's deposit must cover. */
 export function getDepositWithdrawal({type, request}: RecordOperation): number {
@@ -35,7 +29,7 @@ export function getDepositWithdrawal({type, request}: RecordOperation): number {
 export function buildPendingRecord(
   entry: RecordEntry,
   businessId: string,
-  buyer: BuyerBalances = WALK_IN_BALANCES,
+  buyer: BuyerBalances = ZERO_BALANCES,
 ): DisplayRecord {
   const common: CommonFields = {
     id: entry.id,

@@ -10,6 +10,11 @@ export function formatQuantity(thousandths: number): string {
   return formatScaledDecimal(thousandths, 3);
 }
 
+/** Drops redundant zeros and points: "02.50" is "2.5". */
+export function normalizeQuantity(text: string): string {
+  return formatQuantity(parseQuantity(text));
+}
+
 /** Weights in thousandths. `net` is negative if the tare exceeds the gross weight. */
 interface Weights {
   gross: number;

@@ -16,6 +16,13 @@ export type BuyerBalances = Pick<
   'debtBalance' | 'depositBalance' | 'openSales'
 >;
 
+/** The balances of a walk-in buyer, or of a buyer whom this device does not know. */
+export const ZERO_BALANCES: BuyerBalances = {
+  debtBalance: 0,
+  depositBalance: 0,
+  openSales: [],
+};
+
 interface RepaymentDraft {
   received: number;
   method: PaymentMethod;

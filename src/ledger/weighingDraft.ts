@@ -9,7 +9,12 @@ import {
   NUMBER_PATTERNS,
   type KeypadKey,
 } from '../utils/keypadInput';
-import {calculateWeights, formatQuantity, parseQuantity} from './quantity';
+import {
+  calculateWeights,
+  formatQuantity,
+  normalizeQuantity,
+  parseQuantity,
+} from './quantity';
 
 /** A number is an index into `grossTexts`. */
 export type WeighingFocus = number | 'packageCount' | 'tare';
@@ -98,7 +103,7 @@ export function buildWeighing(draft: WeighingDraft): Weighing {
   return {
     grossWeights,
     packageCount: Number(draft.packageCountText ?? grossWeights.length),
-    tarePerPackage: formatQuantity(parseQuantity(draft.tareText)),
+    tarePerPackage: normalizeQuantity(draft.tareText),
   };
 }
 

@@ -4,6 +4,7 @@ import {
   applyPendingEntries,
 } from '../ledger/pendingEntries';
 import type {
+  BuyerAccount,
   ConfirmedRows,
   LedgerRecord,
   LedgerView,
@@ -77,4 +78,14 @@ export function replaceEntry(store: LedgerStore, entry: QueueEntry): void {
 
 export function rebuildView(store: LedgerStore): void {
   updateSources(store, {});
+}
+
+/** Follows the id of a merged duplicate to the existing buyer. */
+export function findBuyer(
+  {view, buyerIdMappings}: LedgerState,
+  buyerId: string | null | undefined,
+): BuyerAccount | undefined {
+  return buyerId
+    ? view?.buyers.get(buyerIdMappings[buyerId] ?? buyerId)
+    : undefined;
 }

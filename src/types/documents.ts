@@ -1,4 +1,4 @@
-/** A fact in the heading of a statement or a supplier sheet. */
+/** A fact on a statement, a supplier sheet or a review item. */
 export interface DocumentField {
   label: string;
   value: string;

@@ -5,14 +5,10 @@ import {review} from '../constants/strings/en/review';
 import {formatMoney, formatYuan} from '../ledger/money';
 import type {ReviewOperation} from '../ledger/reviewItems';
 import {sumLineAmounts} from '../ledger/saleTotals';
+import type {DocumentField} from '../types/documents';
 import {formatPhone} from './text';
 
 const MAX_SHOWN_LINE_COUNT = 5;
-
-interface ReviewField {
-  label: string;
-  value: string;
-}
 
 function isKeyOf<Table extends object>(
   table: Table,
@@ -35,7 +31,7 @@ export function describeReviewCause(errorCode: string, t: TFunction): string {
 export function listReviewFields(
   operation: ReviewOperation,
   t: TFunction,
-): ReviewField[] {
+): DocumentField[] {
   const {request} = operation;
   return [
     ...listTypeFields(operation, t),
@@ -46,7 +42,7 @@ export function listReviewFields(
 function listTypeFields(
   {type, request}: ReviewOperation,
   t: TFunction,
-): ReviewField[] {
+): DocumentField[] {
   switch (type) {
     case 'sale':
       return listSaleFields(request, t);
@@ -80,7 +76,7 @@ function listTypeFields(
   }
 }
 
-function listSaleFields(sale: SaleCreate, t: TFunction): ReviewField[] {
+function listSaleFields(sale: SaleCreate, t: TFunction): DocumentField[] {
   const otherLines = sale.lines.slice(MAX_SHOWN_LINE_COUNT);
   const method = t(`terms.method.${sale.paymentMethod ?? 'cash'}`);
   return [
@@ -101,7 +97,7 @@ function listSaleFields(sale: SaleCreate, t: TFunction): ReviewField[] {
 function buildTextField(
   label: string,
   text: string | null | undefined,
-): ReviewField[] {
+): DocumentField[] {
   return text ? [{label, value: text}] : [];
 }
 
@@ -109,6 +105,6 @@ function buildTextField(
 function buildAmountField(
   label: string,
   fen: number | undefined,
-): ReviewField[] {
+): DocumentField[] {
   return fen ? [{label, value: formatYuan(fen)}] : [];
 }

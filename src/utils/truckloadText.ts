@@ -2,7 +2,7 @@ import type {TFunction} from 'i18next';
 import type {ProductSales, SupplierSheet, Truckload} from '../api/generated';
 import {formatPercent} from '../ledger/commissionRates';
 import {formatMoney} from '../ledger/money';
-import {formatQuantity, parseQuantity} from '../ledger/quantity';
+import {normalizeQuantity} from '../ledger/quantity';
 import {isStandardLabel} from '../ledger/settlementLines';
 import type {Language} from '../types/dependencies';
 import type {DocumentField, LabeledAmount} from '../types/documents';
@@ -46,7 +46,7 @@ export function listTruckloadFields(
 
 export function describeQuantity(sales: ProductSales, t: TFunction): string {
   return t('receipts.quantity', {
-    quantity: formatQuantity(parseQuantity(sales.qty)),
+    quantity: normalizeQuantity(sales.qty),
     unit: sales.unit,
   });
 }

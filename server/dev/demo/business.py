@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from dev.demo.catalog import BUYER_PROFILES, BuyerProfile, Supplier, Text
+from dev.demo.catalog import BUYER_PROFILES, BuyerProfile, Supplier
 from dev.logins import CLERK_LOGIN, OWNER_LOGIN
 from stallbook.auth.users import get_or_create_user
 from stallbook.businesses.invites import accept_invite, create_invite
@@ -18,14 +18,14 @@ from stallbook.buyers.schemas import Buyer, BuyerCreate
 from stallbook.buyers.service import get_buyer
 from stallbook.records.creation import RecordRequest, create_record
 from stallbook.records.schemas import LedgerRecord
-from stallbook.spreadsheets.languages import Language
+from stallbook.spreadsheets.languages import Label, Language
 from stallbook.transactions import Caller
 
-BUSINESS_NAME = Text("陈记果蔬批发", "Chen's Produce Wholesale")
-OWNER_NAME = Text("老陈", "Mr Chen")
-CLERK_NAME = Text("小陈", "Amy")
-RECEIPT_HEADER = Text("农产品批发市场 A区18号", "Stall A18, Wholesale Produce Market")
-RECEIPT_FOOTER = Text("货款当面点清，谢谢惠顾", "Please check your goods. Thank you!")
+BUSINESS_NAME = Label("陈记果蔬批发", "Chen's Produce Wholesale")
+OWNER_NAME = Label("老陈", "Mr Chen")
+CLERK_NAME = Label("小陈", "Amy")
+RECEIPT_HEADER = Label("农产品批发市场 A区18号", "Stall A18, Wholesale Produce Market")
+RECEIPT_FOOTER = Label("货款当面点清，谢谢惠顾", "Please check your goods. Thank you!")
 OWNER_DEVICE_ID = "5be0c3a19d427f3a"
 CLERK_DEVICE_ID = "9c41e7d2b08a62c9"
 
@@ -39,8 +39,8 @@ class DemoBusiness:
     buyer_ids: dict[BuyerProfile, UUID] = field(default_factory=dict)
     open_truckload_ids: dict[Supplier, UUID] = field(default_factory=dict)
 
-    def translate(self, text: Text) -> str:
-        return text.translate(self.language)
+    def translate(self, text: Label) -> str:
+        return text.get_text(self.language)
 
     async def get_buyer(self, profile: BuyerProfile) -> Buyer:
         return await get_buyer(self.owner, self.buyer_ids[profile])

@@ -7,7 +7,7 @@ from uuid import uuid4
 
 from dev.demo import catalog
 from dev.demo.business import CLERK_DEVICE_ID, DemoBusiness
-from dev.demo.catalog import BuyerProfile, Product, Text
+from dev.demo.catalog import BuyerProfile, Product
 from dev.demo.trade import build_line, calculate_total, create_deposit
 from stallbook.errors import ErrorCode
 from stallbook.gateways.push import NullPushGateway
@@ -24,6 +24,7 @@ from stallbook.records.schemas import LedgerRecord
 from stallbook.records.voiding import void_record
 from stallbook.reviews.schemas import ReviewItemCreate
 from stallbook.reviews.uploads import create_review_item
+from stallbook.spreadsheets.languages import Label
 
 Action = Callable[[DemoBusiness], Awaitable[object]]
 
@@ -52,13 +53,13 @@ async def create_credit_sale(
 
 async def create_void_sale(demo: DemoBusiness) -> None:
     sale = await create_credit_sale(demo, catalog.RESTAURANT, {catalog.CUCUMBER: "60"})
-    reason = demo.translate(Text("开错客户了", "Entered for the wrong buyer"))
+    reason = demo.translate(Label("开错客户了", "Entered for the wrong buyer"))
     await void_record(demo.owner, sale.id, RecordVoid(reason=reason))
 
 
 async def create_edited_sale(demo: DemoBusiness) -> None:
     sale = await create_credit_sale(demo, catalog.FRUIT_SHOP, {catalog.MANDARIN: "18"})
-    reason = demo.translate(Text("件数点错了，实际 15 件", "Miscounted: 15 cases, not 18"))
+    reason = demo.translate(Label("件数点错了，实际 15 件", "Miscounted: 15 cases, not 18"))
     replaced_record = ReplacedRecord(id=sale.id, reason=reason)
     await create_credit_sale(demo, catalog.FRUIT_SHOP, {catalog.MANDARIN: "15"}, replaced_record)
 
@@ -70,7 +71,7 @@ async def create_credited_sale(demo: DemoBusiness) -> None:
         by_owner=True,
         sale_id=sale.id,
         amount=18 * catalog.TOMATO.unit_price,
-        reason=demo.translate(Text("压坏 18 斤", "18 jin were bruised")),
+        reason=demo.translate(Label("压坏 18 斤", "18 jin were bruised")),
         deduct_from_truckload=True,
     )
 
@@ -93,7 +94,7 @@ async def create_deposit_refund(demo: DemoBusiness) -> None:
         buyer_id=demo.buyer_ids[catalog.HOTEL],
         amount=50_000,
         method=PaymentMethod.TRANSFER,
-        note=demo.translate(Text("财务多转了，退回", "Their accountant overpaid")),
+        note=demo.translate(Label("财务多转了，退回", "Their accountant overpaid")),
     )
 
 

@@ -1,7 +1,7 @@
 """Random sales, deposits and repayments that follow each buyer's habits."""
 
 from dev.demo.business import DemoBusiness
-from dev.demo.catalog import CASE, GROCERY, BuyerProfile, PaymentHabit, Product, Text
+from dev.demo.catalog import CASE, GROCERY, BuyerProfile, PaymentHabit, Product
 from stallbook.ledger.enums import PaymentMethod
 from stallbook.ledger.limits import MAX_WRITE_OFF
 from stallbook.ledger.quantities import calculate_net_weight, format_quantity, parse_quantity
@@ -13,13 +13,14 @@ from stallbook.records.requests import (
     SaleLineCreate,
     Weighing,
 )
+from stallbook.spreadsheets.languages import Label
 
 FEN_PER_YUAN = 100
 JIN_PER_CRATE = 50
 SALE_NOTES = [
-    Text("七点前送到店里", "Deliver before 7:00"),
-    Text("筐明天带回", "Crates come back tomorrow"),
-    Text("司机代取", "Collected by the driver"),
+    Label("七点前送到店里", "Deliver before 7:00"),
+    Label("筐明天带回", "Crates come back tomorrow"),
+    Label("司机代取", "Collected by the driver"),
 ]
 
 

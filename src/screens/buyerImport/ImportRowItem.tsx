@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ImportRow} from '../../api/generated';
 import {Amount} from '../../components/Amount';
+import {ColumnTitles} from '../../components/ColumnTitles';
 import {Notice} from '../../components/Notice';
 import {Text} from '../../components/Text';
 import {colors, type ColorName} from '../../constants/colors';
@@ -117,13 +118,7 @@ export function ImportTableHeader(): JSX.Element {
   ];
   return (
     <View style={[styles.item, styles.cells, styles.header]}>
-      {columns.map(({label, style}) => (
-        <View key={label} style={style}>
-          <Text variant="caption" color="textMuted">
-            {label}
-          </Text>
-        </View>
-      ))}
+      <ColumnTitles columns={columns} />
     </View>
   );
 }

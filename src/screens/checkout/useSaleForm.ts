@@ -2,7 +2,7 @@ import {createContext, useContext} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import {useLayout} from '../../hooks/useLayout';
-import {findBuyer, useBuyer, useLedgerState} from '../../hooks/useLedger';
+import {useBuyer, useLedgerState} from '../../hooks/useLedger';
 import {useBusinessServices} from '../../hooks/useServices';
 import {getBuyerBeforeCorrection} from '../../ledger/corrections';
 import {
@@ -14,6 +14,7 @@ import {
 import {findDraftError} from '../../ledger/draftValidation';
 import {isOpeningDebtEdit} from '../../ledger/saleCorrection';
 import type {CheckoutState, CheckoutStore} from '../../store/checkoutStore';
+import {findBuyer} from '../../store/ledgerStore';
 import {showDraftError} from '../../store/saleFormActions';
 import type {Correction} from '../../types/corrections';
 import type {BuyerAccount} from '../../types/ledger';

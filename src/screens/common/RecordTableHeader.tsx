@@ -1,7 +1,7 @@
 import type {JSX} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type ViewStyle} from 'react-native';
-import {Text} from '../../components/Text';
+import {StyleSheet, View} from 'react-native';
+import {ColumnTitles} from '../../components/ColumnTitles';
 import {colors} from '../../constants/colors';
 import {spacing} from '../../constants/spacing';
 import {
@@ -22,27 +22,26 @@ export function RecordTableHeader({
 }: RecordTableHeaderProps): JSX.Element {
   const {t} = useTranslation();
   const buyerStyle = hasClerk ? columnStyles.buyer : columnStyles.flexible;
-  const hasDetails = hasClerk || !hasBuyer;
+  const columns = [
+    {label: t('terms.receiptAndTime'), style: columnStyles.receipt},
+    {label: t('terms.buyer'), style: buyerStyle, isHidden: !hasBuyer},
+    {
+      label: t('terms.details'),
+      style: columnStyles.flexible,
+      isHidden: hasBuyer && !hasClerk,
+    },
+    {label: t('terms.clerk'), style: columnStyles.clerk, isHidden: !hasClerk},
+    {label: t('terms.amount'), style: columnStyles.amount},
+    {
+      label: t('terms.outstanding'),
+      style: columnStyles.amount,
+      isHidden: !hasOutstanding,
+    },
+    {label: t('terms.status'), style: columnStyles.status},
+  ];
   return (
     <View style={[styles.header, hasCheckbox && styles.checkboxIndent]}>
-      {renderTitle(t('terms.receiptAndTime'), columnStyles.receipt)}
-      {hasBuyer && renderTitle(t('terms.buyer'), buyerStyle)}
-      {hasDetails && renderTitle(t('terms.details'), columnStyles.flexible)}
-      {hasClerk && renderTitle(t('terms.clerk'), columnStyles.clerk)}
-      {renderTitle(t('terms.amount'), columnStyles.amount)}
-      {hasOutstanding &&
-        renderTitle(t('terms.outstanding'), columnStyles.amount)}
-      {renderTitle(t('terms.status'), columnStyles.status)}
-    </View>
-  );
-}
-
-function renderTitle(title: string, style: ViewStyle): JSX.Element {
-  return (
-    <View style={style}>
-      <Text variant="caption" color="textMuted">
-        {title}
-      </Text>
+      <ColumnTitles columns={columns} />
     </View>
   );
 }

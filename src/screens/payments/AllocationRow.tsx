@@ -2,6 +2,7 @@ import {memo, type JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount} from '../../components/Amount';
+import {ColumnTitles} from '../../components/ColumnTitles';
 import {RecordStatusBadge} from '../../components/RecordStatusBadge';
 import {Text} from '../../components/Text';
 import {colors} from '../../constants/colors';
@@ -25,13 +26,7 @@ export function AllocationTableHeader(): JSX.Element {
   ];
   return (
     <View style={[styles.row, styles.header]}>
-      {columns.map(({label, style}) => (
-        <View key={label} style={style}>
-          <Text variant="caption" color="textMuted">
-            {label}
-          </Text>
-        </View>
-      ))}
+      <ColumnTitles columns={columns} />
     </View>
   );
 }

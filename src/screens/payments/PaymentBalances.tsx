@@ -4,13 +4,9 @@ import {Amount} from '../../components/Amount';
 import {Text} from '../../components/Text';
 import {colors, type ColorName} from '../../constants/colors';
 import {radii, sizes, spacing} from '../../constants/spacing';
+import type {LabeledAmount} from '../../types/documents';
 
-export interface Balance {
-  label: string;
-  fen: number;
-}
-
-interface BalanceProps extends Balance {
+interface BalanceProps extends LabeledAmount {
   /** Puts the label above a smaller amount. */
   isStacked: boolean;
 }

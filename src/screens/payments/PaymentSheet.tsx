@@ -11,10 +11,11 @@ import type {ColorName} from '../../constants/colors';
 import {spacing} from '../../constants/spacing';
 import {useLayout} from '../../hooks/useLayout';
 import type {TextFieldState} from '../../hooks/useTextField';
+import type {LabeledAmount} from '../../types/documents';
 import type {BuyerAccount} from '../../types/ledger';
 import {BuyerPickerSheet} from '../common/BuyerPickerSheet';
 import {PrintToggle} from '../printing/PrintToggle';
-import {BalanceAfter, BalanceBefore, type Balance} from './PaymentBalances';
+import {BalanceAfter, BalanceBefore} from './PaymentBalances';
 import {PaymentColumns} from './PaymentColumns';
 import type {AmountField} from './useAmountField';
 
@@ -24,8 +25,8 @@ export interface PaymentSheetProps {
   buyer: BuyerAccount | undefined;
   /** Adds a button that chooses another buyer. */
   onBuyerChange?(buyerId: string): void;
-  balanceBefore: Balance & {color: ColorName};
-  balanceAfter: Balance;
+  balanceBefore: LabeledAmount & {color: ColorName};
+  balanceAfter: LabeledAmount;
   amountLabel: string;
   amount: AmountField;
   /** Adds the All key. */

@@ -9,7 +9,7 @@ import {useBusinessServices} from '../../hooks/useServices';
 import {useTextField} from '../../hooks/useTextField';
 import {getBuyerBeforeCorrection} from '../../ledger/corrections';
 import {formatYuan} from '../../ledger/money';
-import type {BuyerBalances} from '../../ledger/repaymentPreview';
+import {ZERO_BALANCES, type BuyerBalances} from '../../ledger/repaymentPreview';
 import type {Correction} from '../../types/corrections';
 import type {RecordInput} from '../../types/queue';
 import {generateClientId} from '../../utils/ids';
@@ -18,12 +18,6 @@ import type {CorrectionDialog} from '../records/CorrectionDialog';
 import type {PaymentSheetProps} from './PaymentSheet';
 
 type PaymentType = 'repayment' | 'deposit';
-
-const UNKNOWN_BUYER_BALANCES: BuyerBalances = {
-  debtBalance: 0,
-  depositBalance: 0,
-  openSales: [],
-};
 
 export interface PaymentFormProps<Type extends PaymentType> {
   /** With `correction`, this device may not know the buyer. */
@@ -69,10 +63,7 @@ export function usePaymentForm(
   });
   const buyer = useBuyer(selectedBuyerId);
   const balances = useMemo(
-    () =>
-      buyer
-        ? getBuyerBeforeCorrection(buyer, correction)
-        : UNKNOWN_BUYER_BALANCES,
+    () => (buyer ? getBuyerBeforeCorrection(buyer, correction) : ZERO_BALANCES),
     [buyer, correction],
   );
 

@@ -7,14 +7,13 @@ import {Notice} from '../../components/Notice';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
-import {showToast} from '../../components/Toast';
 import {MAX_NOTE_LENGTH} from '../../constants/limits';
 import {spacing} from '../../constants/spacing';
 import {useDisabledReason} from '../../hooks/useDisabledReason';
 import {useLayout} from '../../hooks/useLayout';
 import {useLedger} from '../../hooks/useLedger';
-import {useOnlineWrite} from '../../hooks/useOnlineWrite';
 import {useTextField, validateFields} from '../../hooks/useTextField';
+import {useBusinessUpdate} from '../common/useBusinessUpdate';
 import {ReceiptPreview} from './ReceiptPreview';
 
 const TEXT_RULES = {maxLength: MAX_NOTE_LENGTH, isMultiline: true};
@@ -27,14 +26,7 @@ export function ReceiptTextSheet({onClose}: {onClose(): void}): JSX.Element {
   const header = useTextField(business.receiptHeader, TEXT_RULES);
   const footer = useTextField(business.receiptFooter, TEXT_RULES);
   const draft = {receiptHeader: header.value, receiptFooter: footer.value};
-  const update = useOnlineWrite({
-    send: api =>
-      api.updateBusiness({path: {businessId: business.id}, body: draft}),
-    onSuccess() {
-      showToast(t('printing.text.saved'));
-      onClose();
-    },
-  });
+  const update = useBusinessUpdate(t('printing.text.saved'), onClose);
   const noticeMessage = disabledReason ?? update.errorMessage;
   return (
     <Sheet
@@ -71,7 +63,9 @@ export function ReceiptTextSheet({onClose}: {onClose(): void}): JSX.Element {
             isLarge
             disabled={disabledReason !== undefined}
             isLoading={update.isPending}
-            onPress={() => validateFields(header, footer) && update.submit()}
+            onPress={() =>
+              validateFields(header, footer) && update.submit(draft)
+            }
           />
         </View>
         <Card style={!isPhone && styles.column}>

@@ -36,7 +36,7 @@ export function TruckloadFilterSheet({
     ({id, plate, supplier, arrivedOn, status}) => ({
       value: id,
       title: plate,
-      subtitle: `${supplier} · ${arrivedOn} · ${t(`reports.filters.truckloadStatus.${status}`)}`,
+      subtitle: `${supplier} · ${arrivedOn} · ${t(`truckloads.status.${status}`)}`,
     }),
   );
   if (search === '' || lacksSettled) {

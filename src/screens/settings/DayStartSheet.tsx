@@ -7,8 +7,8 @@ import {Notice} from '../../components/Notice';
 import {Sheet} from '../../components/Sheet';
 import {useLayout} from '../../hooks/useLayout';
 import {formatHour} from '../../utils/dates';
+import {useBusinessUpdate} from '../common/useBusinessUpdate';
 import {TradingDayExample} from './TradingDayExample';
-import {useBusinessUpdate} from './useBusinessUpdate';
 
 const HOURS = Array.from({length: 24}, (_, hour) => hour);
 
@@ -24,7 +24,7 @@ export function DayStartSheet({
   const {t} = useTranslation();
   const {isPhone} = useLayout();
   const [dayStartHour, setDayStartHour] = useState(initialHour);
-  const update = useBusinessUpdate(onClose);
+  const update = useBusinessUpdate(t('settings.business.saved'), onClose);
   const title = t('settings.tradingDay.sheetTitle');
   return (
     <Sheet title={title} isLocked={update.isPending} onClose={onClose}>

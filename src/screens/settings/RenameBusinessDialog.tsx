@@ -4,7 +4,7 @@ import {Dialog} from '../../components/Dialog';
 import {TextField} from '../../components/TextField';
 import {MAX_NAME_LENGTH} from '../../constants/limits';
 import {useTextField} from '../../hooks/useTextField';
-import {useBusinessUpdate} from './useBusinessUpdate';
+import {useBusinessUpdate} from '../common/useBusinessUpdate';
 
 interface RenameBusinessDialogProps {
   initialName: string;
@@ -20,7 +20,7 @@ export function RenameBusinessDialog({
     maxLength: MAX_NAME_LENGTH,
     isRequired: true,
   });
-  const update = useBusinessUpdate(onClose);
+  const update = useBusinessUpdate(t('settings.business.saved'), onClose);
   return (
     <Dialog
       title={t('settings.business.renameTitle')}

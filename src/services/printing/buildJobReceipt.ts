@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
+import {findMember} from '../../ledger/members';
 import {isRecordInReview} from '../../ledger/reviewItems';
-import type {LedgerState} from '../../store/ledgerStore';
+import {findBuyer, type LedgerState} from '../../store/ledgerStore';
 import type {PrintContent} from '../../types/printing';
 import type {ReceiptDocument} from '../../types/receipt';
 import {buildRecordReceipt} from './buildRecordReceipt';
@@ -8,13 +9,14 @@ import {buildRecordReceipt} from './buildRecordReceipt';
 /** Completes a job's content with the current business details and names. */
 export function buildJobReceipt(
   content: PrintContent,
-  {view, entries, buyerIdMappings}: LedgerState,
+  state: LedgerState,
   t: TFunction,
 ): ReceiptDocument {
   if (content.type === 'document') {
     return content.document;
   }
   const {record, isReprint} = content;
+  const {view, entries} = state;
   if (!view) {
     throw new Error(
       `recordId=${record.id} was printed before the first snapshot`,
@@ -22,11 +24,9 @@ export function buildJobReceipt(
   }
   const {buyerId, createdBy} = record;
   const buyerName = buyerId
-    ? view.buyers.get(buyerIdMappings[buyerId] ?? buyerId)?.name
+    ? findBuyer(state, buyerId)?.name
     : t('terms.walkInBuyer');
-  const clerk = [...view.members.values()].find(
-    member => member.userId === createdBy,
-  );
+  const clerk = findMember(view.members, createdBy);
   return buildRecordReceipt(
     record,
     {

@@ -4,7 +4,7 @@ import {formatMoney} from '../../ledger/money';
 import {
   calculateWeights,
   formatQuantity,
-  parseQuantity,
+  normalizeQuantity,
 } from '../../ledger/quantity';
 import {calculateAdjustment} from '../../ledger/saleTotals';
 import type {DisplaySale} from '../../types/ledger';
@@ -108,8 +108,4 @@ function describeWeighing(weighing: Weighing, t: TFunction): string[] {
     );
   }
   return texts;
-}
-
-function normalizeQuantity(text: string): string {
-  return formatQuantity(parseQuantity(text));
 }

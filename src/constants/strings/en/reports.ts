@@ -26,7 +26,6 @@ export const reports = {
     allTruckloads: 'All truckloads',
     formerMember: 'No longer on the team',
     searchTruckloads: 'Plate or supplier',
-    truckloadStatus: {open: 'Open', settled: 'Settled'},
     loadingTruckloads: 'Loading settled truckloads…',
     openTruckloadsOnly: "Settled truckloads couldn't be loaded",
   },

@@ -27,7 +27,6 @@ export const reports: ChineseStrings<typeof english> = {
     allTruckloads: '全部车次',
     formerMember: '已离开档口',
     searchTruckloads: '车牌或货主',
-    truckloadStatus: {open: '在售', settled: '已结算'},
     loadingTruckloads: '正在加载已结算的车次…',
     openTruckloadsOnly: '已结算的车次没加载出来',
   },

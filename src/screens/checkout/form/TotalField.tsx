@@ -1,7 +1,8 @@
-import {memo, type JSX} from 'react';
+import type {JSX} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount} from '../../../components/Amount';
+import {calculateFontSize} from '../../../components/calculateFontSize';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
@@ -11,7 +12,11 @@ import {
   calculateDraftAdjustment,
   calculateDraftTotal,
 } from '../../../ledger/draftAmounts';
-import {formatMoney, formatYuan} from '../../../ledger/money';
+import {
+  formatSignedMoney,
+  formatTypedYuan,
+  formatYuan,
+} from '../../../ledger/money';
 import {focusField} from '../../../store/saleFormActions';
 import {useFormStore, useSaleForm} from '../useSaleForm';
 
@@ -25,6 +30,8 @@ export function TotalField({isCompact}: {isCompact: boolean}): JSX.Element {
     isFocused && !isSelected ? draft.totalText : '',
   );
   const variant = isCompact ? 'subtotal' : 'total';
+  const fitLength = isCompact ? 10 : 13;
+  const typedTotal = formatTypedYuan(typedText);
   return (
     <Touchable
       aria-label={`${t('terms.total')} ${formatYuan(total)}`}
@@ -38,13 +45,19 @@ export function TotalField({isCompact}: {isCompact: boolean}): JSX.Element {
           isFocused && styles.focusedValue,
         ]}>
         {typedText ? (
-          <Text variant={variant}>¥{typedText}</Text>
+          <Text
+            variant={variant}
+            style={{
+              fontSize: calculateFontSize(variant, typedTotal, fitLength),
+            }}>
+            {typedTotal}
+          </Text>
         ) : (
           <Amount
             fen={total}
             variant={variant}
             color={isFocused ? 'text' : 'onBrand'}
-            fitLength={isCompact ? 10 : 13}
+            fitLength={fitLength}
           />
         )}
         {!isFocused && (
@@ -59,11 +72,7 @@ export function TotalField({isCompact}: {isCompact: boolean}): JSX.Element {
   );
 }
 
-const TotalCaption = memo(function TotalCaptionView({
-  isCompact,
-}: {
-  isCompact: boolean;
-}): JSX.Element {
+function TotalCaption({isCompact}: {isCompact: boolean}): JSX.Element {
   const {t} = useTranslation();
   const lineCount = useSaleForm(({draft}) => draft.lines.length);
   const adjustment = useSaleForm(({draft}) => calculateDraftAdjustment(draft));
@@ -71,7 +80,7 @@ const TotalCaption = memo(function TotalCaptionView({
 
   function describeStatus(): string | undefined {
     if (adjustment !== null) {
-      const amount = (adjustment > 0 ? '+' : '') + formatMoney(adjustment);
+      const amount = formatSignedMoney(adjustment);
       return t('checkout.total.adjusted', {amount});
     }
     return isTotalReset ? t('checkout.total.recalculated') : undefined;
@@ -98,7 +107,7 @@ const TotalCaption = memo(function TotalCaptionView({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   rowField: {flex: 1, flexDirection: 'row', alignItems: 'center'},
