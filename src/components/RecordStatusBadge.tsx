@@ -1,12 +1,8 @@
 import type {JSX} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {SaleStatus} from '../api/generated';
 import type {Tone} from '../constants/colors';
-import type {DisplayRecord} from '../types/ledger';
+import type {RecordStatus} from '../ledger/recordStatus';
 import {Badge} from './Badge';
-
-export type RecordStatus =
-  SaleStatus | 'not_synced' | 'received' | 'credited' | 'refunded';
 
 const BADGES = {
   unpaid: {labelKey: 'terms.saleStatus.unpaid', tone: 'danger'},
@@ -18,23 +14,6 @@ const BADGES = {
   credited: {labelKey: 'terms.recordStatus.credited', tone: 'brand'},
   refunded: {labelKey: 'terms.recordStatus.refunded', tone: 'brand'},
 } as const satisfies Record<RecordStatus, {labelKey: string; tone: Tone}>;
-
-const STATUSES_BY_TYPE = {
-  repayment: 'received',
-  deposit: 'received',
-  credit_note: 'credited',
-  deposit_refund: 'refunded',
-} as const;
-
-export function getRecordStatus(record: DisplayRecord): RecordStatus {
-  if (record.receiptNo === null) {
-    return 'not_synced';
-  }
-  if (record.voided) {
-    return 'void';
-  }
-  return record.type === 'sale' ? record.status : STATUSES_BY_TYPE[record.type];
-}
 
 export function RecordStatusBadge({
   status,

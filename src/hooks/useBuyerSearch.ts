@@ -1,21 +1,8 @@
 import {useDeferredValue, useMemo} from 'react';
+import {sortBuyersByActivity} from '../ledger/recentBuyers';
 import type {BuyerAccount} from '../types/ledger';
 import {searchByName} from '../utils/search';
 import {useLedger} from './useLedger';
-
-/** Returns the non-deleted buyers, most recently active first. */
-export function sortBuyersByActivity(
-  buyers: ReadonlyMap<string, BuyerAccount>,
-): BuyerAccount[] {
-  return [...buyers.values()]
-    .filter(buyer => !buyer.deleted)
-    .map(buyer => ({
-      buyer,
-      activeTime: Date.parse(buyer.lastSaleAt ?? buyer.createdAt),
-    }))
-    .sort((left, right) => right.activeTime - left.activeTime)
-    .map(({buyer}) => buyer);
-}
 
 export function useActiveBuyers(): readonly BuyerAccount[] {
   const buyers = useLedger(view => view.buyers);

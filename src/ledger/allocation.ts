@@ -1,6 +1,6 @@
 import type {Repayment} from '../api/generated';
 import {MAX_WRITE_OFF} from '../constants/limits';
-import {sumBy} from './decimal';
+import {sumBy} from '../utils/sumBy';
 
 export interface SaleAllocation<Sale> {
   sale: Sale;

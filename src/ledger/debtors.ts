@@ -1,6 +1,6 @@
 import type {BuyerAccount} from '../types/ledger';
 import {countDaysBetween, getTradingDate} from '../utils/dates';
-import {sumBy} from './decimal';
+import {sumBy} from '../utils/sumBy';
 
 export const BUYER_SORT_ORDERS = ['mostOwed', 'longestOwed', 'recent'] as const;
 

@@ -17,10 +17,3 @@ export function formatScaledDecimal(value: number, scale: number): string {
   const fraction = digits.slice(-scale).replace(/0+$/, '');
   return fraction ? `${whole}.${fraction}` : whole;
 }
-
-export function sumBy<Item>(
-  items: readonly Item[],
-  getValue: (item: Item) => number,
-): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}

@@ -1,6 +1,6 @@
 import type {SaleCreate, SaleLineCreate} from '../api/generated';
 import type {DraftLine, SaleDraft} from '../types/saleDraft';
-import {sumBy} from './decimal';
+import {sumBy} from '../utils/sumBy';
 import {parseMoney} from './money';
 import {normalizeQuantity} from './quantity';
 import {calculateLineAmount} from './saleTotals';

@@ -1,5 +1,6 @@
 import type {Weighing} from '../api/generated';
-import {formatScaledDecimal, parseScaledDecimal, sumBy} from './decimal';
+import {sumBy} from '../utils/sumBy';
+import {formatScaledDecimal, parseScaledDecimal} from './decimal';
 
 /** Parses quantity text to thousandths. Empty or invalid text is 0. */
 export function parseQuantity(text: string): number {

@@ -6,6 +6,20 @@ const LEADING_BUYER_COUNT = 11;
 /** The fields that order and search need. Tiles read the balances themselves. */
 export type RecentBuyer = Pick<BuyerAccount, 'id' | 'name' | 'phone'>;
 
+/** Returns the non-deleted buyers, most recently active first. */
+export function sortBuyersByActivity(
+  buyers: ReadonlyMap<string, BuyerAccount>,
+): BuyerAccount[] {
+  return [...buyers.values()]
+    .filter(buyer => !buyer.deleted)
+    .map(buyer => ({
+      buyer,
+      activeTime: Date.parse(buyer.lastSaleAt ?? buyer.createdAt),
+    }))
+    .sort((left, right) => right.activeTime - left.activeTime)
+    .map(({buyer}) => buyer);
+}
+
 /**
  * Applies renames and deletions in position, and appends new buyers, so that the order is kept.
  * Returns `recentBuyers` itself if only balances changed.

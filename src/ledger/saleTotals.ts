@@ -1,5 +1,5 @@
 import type {SaleLineCreate, SaleStatus} from '../api/generated';
-import {sumBy} from './decimal';
+import {sumBy} from '../utils/sumBy';
 import {parseQuantity} from './quantity';
 
 type PricedLine = Pick<SaleLineCreate, 'qty' | 'unitPrice'>;

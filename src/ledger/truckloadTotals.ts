@@ -1,5 +1,5 @@
 import type {Truckload} from '../api/generated';
-import {sumBy} from './decimal';
+import {sumBy} from '../utils/sumBy';
 
 /** Returns the commission on `baseAmount` as a settlement amount (at most 0), rounded half-up. */
 export function calculateCommission(

@@ -1,11 +1,11 @@
 import type {TFunction} from 'i18next';
 import type {Statement, StatementMovement} from '../api/generated';
-import {sumBy} from '../ledger/decimal';
 import {formatMoney, formatSignedMoney} from '../ledger/money';
 import type {DocumentField, LabeledAmount} from '../types/documents';
 import type {LedgerRecord} from '../types/ledger';
 import {describeDateSelection} from './dateRanges';
 import {getRecordAmount} from './recordText';
+import {sumBy} from './sumBy';
 
 export function listStatementFields(
   {buyer, fromDate, toDate}: Statement,

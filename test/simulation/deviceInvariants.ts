@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import {sumBy} from '../../src/ledger/decimal';
 import type {LedgerState} from '../../src/store/ledgerStore';
 import type {LedgerRows} from '../../src/types/ledger';
+import {sumBy} from '../../src/utils/sumBy';
 import type {Observations} from './Observations';
 
 /** Asserts that a posted entry counts exactly once: in the confirmed rows or in the queue. */

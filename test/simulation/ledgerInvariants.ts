@@ -1,8 +1,8 @@
 // These sums are written independently of src/ledger, so that they can find its mistakes.
 import assert from 'node:assert/strict';
 import type {Buyer, Repayment, Sale, Truckload} from '../../src/api/generated';
-import {sumBy} from '../../src/ledger/decimal';
 import type {LedgerRecord} from '../../src/types/ledger';
+import {sumBy} from '../../src/utils/sumBy';
 import type {ServerRows} from './ServerRows';
 
 const MAX_WRITE_OFF = 1_000;

@@ -1,8 +1,5 @@
 import type {TFunction} from 'i18next';
-import {
-  getRecordStatus,
-  type RecordStatus,
-} from '../../components/RecordStatusBadge';
+import {getRecordStatus, type RecordStatus} from '../../ledger/recordStatus';
 import {getSaleStatus} from '../../ledger/saleTotals';
 import type {DisplayRecord, OpenSale} from '../../types/ledger';
 import {

@@ -11,8 +11,8 @@ import {Text} from '../../components/Text';
 import {colors} from '../../constants/colors';
 import {FONT_FAMILY} from '../../constants/typography';
 import {useLanguage} from '../../hooks/useLanguage';
-import {sumBy} from '../../ledger/decimal';
 import {formatMonthDay} from '../../utils/dates';
+import {sumBy} from '../../utils/sumBy';
 import {formatAxisAmount} from './summaryRows';
 
 const CHART_HEIGHT = 200;

@@ -3,15 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {RecordType} from '../../api/generated';
 import {Amount} from '../../components/Amount';
-import {
-  RecordStatusBadge,
-  type RecordStatus,
-} from '../../components/RecordStatusBadge';
+import {RecordStatusBadge} from '../../components/RecordStatusBadge';
 import {Strip} from '../../components/Strip';
 import {Text} from '../../components/Text';
 import {spacing} from '../../constants/spacing';
 import {useBuyerName} from '../../hooks/useBuyerName';
 import {useLayout} from '../../hooks/useLayout';
+import type {RecordStatus} from '../../ledger/recordStatus';
 
 interface RecordHeaderProps {
   type: RecordType;

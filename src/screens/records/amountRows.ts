@@ -1,9 +1,9 @@
 import type {TFunction} from 'i18next';
 import type {CreditNote, PaymentMethod} from '../../api/generated';
 import type {AmountRow} from '../../components/AmountList';
-import {sumBy} from '../../ledger/decimal';
 import type {RecordLink} from '../../ledger/recordLinks';
 import type {DisplayRecord, DisplaySale} from '../../types/ledger';
+import {sumBy} from '../../utils/sumBy';
 
 function appendMethod(
   label: string,

@@ -8,11 +8,11 @@ import {TotalBar} from '../../components/TotalBar';
 import {MAX_BATCH_PRINT_COUNT} from '../../constants/limits';
 import {spacing} from '../../constants/spacing';
 import {useLayout} from '../../hooks/useLayout';
-import {sumBy} from '../../ledger/decimal';
 import type {Report} from '../../ledger/localReport';
 import {formatYuan} from '../../ledger/money';
 import type {DisplayRecord} from '../../types/ledger';
 import {getRecordAmount} from '../../utils/recordText';
+import {sumBy} from '../../utils/sumBy';
 import {BatchPrintDialog} from '../printing/BatchPrintDialog';
 import type {RowSelection} from './useRowSelection';
 

@@ -1,9 +1,9 @@
 import {startTransition, useCallback, useEffect, useState} from 'react';
-import {sortBuyersByActivity} from '../../../hooks/useBuyerSearch';
 import {useBusinessServices} from '../../../hooks/useServices';
 import {
   promoteRecentBuyer,
   reconcileRecentBuyers,
+  sortBuyersByActivity,
   type RecentBuyer,
 } from '../../../ledger/recentBuyers';
 import {prepareSearch} from '../../../utils/search';
