@@ -1,10 +1,6 @@
-import {
-  chooseImportFile,
-  getBuyerRow,
-  getFigure,
-  openBuyerImport,
-} from './support/buyers';
+import {chooseImportFile, openBuyerImport} from './support/buyers';
 import {expect, test} from './support/fixtures';
+import {getGroup, getRow} from './support/locators';
 
 const LEDGER_LINES = [
   '客户名称,电话,欠款,预存款',
@@ -23,14 +19,14 @@ test(
   {tag: '@trading'},
   async ({app, page}) => {
     await chooseImportFile(app, LEDGER_LINES);
-    await expect(getFigure(page, 'Opening debt')).toContainText('¥1,200.50');
+    await expect(getGroup(app, 'Opening debt')).toContainText('¥1,200.50');
 
     await app.getButton('Import').click();
 
     await expect(page.getByText('2 buyers imported')).toBeVisible();
     await app.getButton('Done').click();
-    await expect(getBuyerRow(app, 'Corner Shop')).toContainText('¥1,200.50');
-    await expect(getBuyerRow(app, 'School Canteen')).toContainText(
+    await expect(getRow(app, 'Corner Shop')).toContainText('¥1,200.50');
+    await expect(getRow(app, 'School Canteen')).toContainText(
       'Deposit ¥300.00',
     );
   },

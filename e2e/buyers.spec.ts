@@ -1,12 +1,11 @@
 import {
   chooseBuyerAction,
-  getBuyerRow,
-  getFigure,
   openAddBuyerSheet,
   openBuyer,
   openBuyerMenu,
 } from './support/buyers';
 import {expect, test} from './support/fixtures';
+import {getGroup, getRow} from './support/locators';
 
 async function listBuyers(account) {
   return (await account.api.listBuyers()).data;
@@ -16,7 +15,7 @@ async function listBuyers(account) {
 async function expectRowOrder(app, names) {
   await expect(async () => {
     const boxes = await Promise.all(
-      names.map(name => getBuyerRow(app, name).boundingBox()),
+      names.map(name => getRow(app, name).boundingBox()),
     );
     const offsets = boxes.map(box => box.y);
     expect(offsets).toEqual([...offsets].sort((left, right) => left - right));
@@ -30,11 +29,11 @@ test('a buyer added offline is marked until it syncs', async ({app, owner}) => {
   await sheet.getByLabel('Name').fill('Corner Shop');
   await sheet.getByLabel('Phone').fill('13900000012');
   await app.getButton('Save', sheet).click();
-  await expect(getBuyerRow(app, 'Corner Shop')).toContainText('Not synced');
+  await expect(getRow(app, 'Corner Shop')).toContainText('Not synced');
 
   await app.setNetworkMode('Normal');
 
-  await expect(getBuyerRow(app, 'Corner Shop')).not.toContainText('Not synced');
+  await expect(getRow(app, 'Corner Shop')).not.toContainText('Not synced');
   expect(await listBuyers(owner)).toMatchObject([
     {name: 'Corner Shop', phone: '13900000012'},
   ]);
@@ -108,8 +107,8 @@ test(
 
     await app.getButton('Save', sheet).click();
 
-    await expect(getFigure(page, 'Debt')).toContainText('¥1,200.50');
-    await expect(getFigure(page, 'Deposit')).toContainText('¥300.00');
+    await expect(getGroup(app, 'Debt')).toContainText('¥1,200.50');
+    await expect(getGroup(app, 'Deposit')).toContainText('¥300.00');
     await expect(
       page.getByRole('button', {name: 'Opening debt'}),
     ).toContainText(debtDate);
@@ -117,7 +116,7 @@ test(
 );
 
 test(
-  'the debtor list sorts three ways and totals the debt',
+  'the debtor list sorts three ways',
   {tag: '@trading'},
   async ({app, page, owner}) => {
     await owner.createBuyer('Oldest', {
@@ -138,9 +137,19 @@ test(
     await expectRowOrder(app, ['Oldest', 'Largest', 'Newest']);
     await page.getByRole('radio', {name: 'Recent'}).click();
     await expectRowOrder(app, ['Newest', 'Largest', 'Oldest']);
-    await expect(page.getByText('3 buyers owe¥1,150.00')).toBeVisible();
   },
 );
+
+test('the debtor list totals the debt', async ({app, page, owner}) => {
+  await owner.createBuyer('Shop A', {openingDebt: 20_000});
+  await owner.createBuyer('Shop B', {openingDebt: 95_000});
+  await owner.createBuyer('Shop C');
+  await app.open(owner);
+
+  await app.openSection('buyers');
+
+  await expect(page.getByText('2 buyers owe¥1,150.00')).toBeVisible();
+});
 
 test('the detail pane keeps its buyer when a sale reorders the list', async ({
   app,
@@ -169,13 +178,13 @@ test('a list keeps its scroll position behind another screen', async ({
   }
   await app.open(owner);
   await app.openSection('buyers');
-  await getBuyerRow(app, 'Shop 1').hover();
+  await getRow(app, 'Shop 1').hover();
   await page.mouse.wheel(0, 10_000);
-  await getBuyerRow(app, 'Shop 60').click();
+  await getRow(app, 'Shop 60').click();
   await app.getButton('Statement').click();
 
   await app.getButton('Back').click();
 
-  await expect(getBuyerRow(app, 'Shop 60')).toBeInViewport();
-  await expect(getBuyerRow(app, 'Shop 30')).toBeHidden();
+  await expect(getRow(app, 'Shop 60')).toBeInViewport();
+  await expect(getRow(app, 'Shop 30')).toBeHidden();
 });

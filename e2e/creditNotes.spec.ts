@@ -1,5 +1,7 @@
 import {expect, test} from './support/fixtures';
-import {fetchTruckload, getField, openRecord} from './support/reports';
+import {getGroup} from './support/locators';
+import {openRecord} from './support/reports';
+import {fetchTruckload} from './support/truckloads';
 
 async function fillCreditNote(app, sale, amount) {
   await openRecord(app, sale);
@@ -25,11 +27,11 @@ test.describe('a credit note', {tag: '@trading'}, () => {
     await app.open(owner);
 
     const sheet = await fillCreditNote(app, sale, '50.4');
-    await expect(getField(app, 'To debt', sheet)).toContainText('¥30.00');
-    await expect(getField(app, 'To deposit', sheet)).toContainText('¥20.40');
+    await expect(getGroup(app, 'To debt', sheet)).toContainText('¥30.00');
+    await expect(getGroup(app, 'To deposit', sheet)).toContainText('¥20.40');
     await saveCreditNote(app, sheet);
 
-    await expect(getField(app, 'Outstanding')).toContainText('¥0.00');
+    await expect(getGroup(app, 'Outstanding')).toContainText('¥0.00');
     expect(await owner.getBuyer(buyer)).toMatchObject({
       debtBalance: 0,
       depositBalance: 2_040,

@@ -1,13 +1,9 @@
 import {recordLumpSale} from './support/checkout';
 import {expect, test} from './support/fixtures';
+import {getGroup, getVisibleText} from './support/locators';
 import {PrinterPage} from './support/PrinterPage';
-import {
-  countCash,
-  createCreditNote,
-  getField,
-  getVisibleText,
-  openReport,
-} from './support/reports';
+import {createCreditNote} from './support/records';
+import {countCash, openReport} from './support/reports';
 
 test.describe('the daily summary', {tag: '@trading'}, () => {
   test.beforeEach(async ({app, owner}) => {
@@ -47,14 +43,14 @@ test.describe('the daily summary', {tag: '@trading'}, () => {
       Tomato: '305.00',
     };
     for (const [label, amount] of Object.entries(expectedFigures)) {
-      await expect(getField(app, label)).toContainText(amount);
+      await expect(getGroup(app, label)).toContainText(amount);
     }
   });
 
   test('shows how much the counted cash is short', async ({app}) => {
     await countCash(app, '175');
 
-    await expect(getField(app, 'Short')).toContainText('¥5.00');
+    await expect(getGroup(app, 'Short')).toContainText('¥5.00');
   });
 
   test('keeps the counted cash after a restart', async ({app, page}) => {
@@ -63,7 +59,7 @@ test.describe('the daily summary', {tag: '@trading'}, () => {
     await page.reload();
     await openReport(app, 'dailySummary');
 
-    await expect(getField(app, 'Counted cash')).toContainText('¥175.00');
+    await expect(getGroup(app, 'Counted cash')).toContainText('¥175.00');
   });
 
   test('gives the previous day its own figures and count', async ({app}) => {
@@ -71,8 +67,8 @@ test.describe('the daily summary', {tag: '@trading'}, () => {
 
     await app.getButton('Previous day').click();
 
-    await expect(getField(app, 'Total · 0 sales')).toContainText('¥0.00');
-    await expect(getField(app, 'Counted cash')).toContainText(
+    await expect(getGroup(app, 'Total · 0 sales')).toContainText('¥0.00');
+    await expect(getGroup(app, 'Counted cash')).toContainText(
       'Not counted yet',
     );
   });

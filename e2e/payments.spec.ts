@@ -1,10 +1,6 @@
-import {
-  chooseBuyerAction,
-  getFigure,
-  openBuyer,
-  openBuyerTab,
-} from './support/buyers';
+import {chooseBuyerAction, openBuyer, openBuyerTab} from './support/buyers';
 import {expect, test} from './support/fixtures';
+import {getGroup} from './support/locators';
 import {dropNextResponse} from './support/network';
 import {
   fillPayment,
@@ -35,24 +31,20 @@ async function openRefundSheet(app) {
   return app.waitForDialog('Refund deposit');
 }
 
-test(
-  '4. Round off and settle',
-  {tag: '@acceptance'},
-  async ({app, page, owner}) => {
-    await openBuyerWithBalances(app, owner, {saleTotals: [20_000, 10_560]});
+test('4. Round off and settle', {tag: '@acceptance'}, async ({app, owner}) => {
+  await openBuyerWithBalances(app, owner, {saleTotals: [20_000, 10_560]});
 
-    await recordRepayment(app, {amount: '300', isRoundOffOn: true});
+  await recordRepayment(app, {amount: '300', isRoundOffOn: true});
 
-    await expect
-      .poll(() => owner.listRecords('repayments'))
-      .toMatchObject([{received: 30_000, writeOff: 560, debtAfter: 0}]);
-    expect(await owner.listRecords()).toMatchObject([
-      {status: 'paid'},
-      {status: 'paid'},
-    ]);
-    await expect(getFigure(page, 'Debt')).toContainText('¥0.00');
-  },
-);
+  await expect
+    .poll(() => owner.listRecords('repayments'))
+    .toMatchObject([{received: 30_000, writeOff: 560, debtAfter: 0}]);
+  expect(await owner.listRecords()).toMatchObject([
+    {status: 'paid'},
+    {status: 'paid'},
+  ]);
+  await expect(getGroup(app, 'Debt')).toContainText('¥0.00');
+});
 
 test('5. Round-off limit', {tag: '@acceptance'}, async ({app, owner}) => {
   await openBuyerWithBalances(app, owner, {saleTotals: [40_000]});
@@ -129,7 +121,6 @@ test('All repays from the deposit no more than its balance', async ({
 
 test('a repayment made offline lowers the debt at once', async ({
   app,
-  page,
   owner,
 }) => {
   await openBuyerWithBalances(app, owner, {saleTotals: [30_000]});
@@ -137,15 +128,15 @@ test('a repayment made offline lowers the debt at once', async ({
 
   await recordRepayment(app, {amount: '120'});
 
-  await expect(getFigure(page, 'Debt')).toContainText('¥180.00');
+  await expect(getGroup(app, 'Debt')).toContainText('¥180.00');
 });
 
-test('a deposit raises the deposit balance', async ({app, page, owner}) => {
+test('a deposit raises the deposit balance', async ({app, owner}) => {
   await openBuyerWithBalances(app, owner, {});
 
   await recordDeposit(app, {amount: '500', method: 'transfer'});
 
-  await expect(getFigure(page, 'Deposit')).toContainText('¥500.00');
+  await expect(getGroup(app, 'Deposit')).toContainText('¥500.00');
   await expect
     .poll(() => owner.listRecords('deposits'))
     .toMatchObject([{amount: 50_000, method: 'transfer'}]);
@@ -176,7 +167,7 @@ test('Retry after a lost response refunds once', async ({app, page, owner}) => {
   await dropNextResponse(page, '**/deposit-refunds');
   await app.getButton('All', sheet).click();
   await app.getButton('Confirm refund').click();
-  await expect(getFigure(page, 'Deposit')).toContainText('¥0.00');
+  await expect(getGroup(app, 'Deposit')).toContainText('¥0.00');
 
   await app.getButton('Retry', sheet).click();
 
@@ -216,7 +207,9 @@ test('editing a repayment moves it to another buyer', async ({
 
   await app.getButton('Change buyer', sheet).click();
   await app.getButton('Buyer B').click();
-  await expect(getFigure(sheet, 'Debt afterwards')).toContainText('¥380.00');
+  await expect(getGroup(app, 'Debt afterwards', sheet)).toContainText(
+    '¥380.00',
+  );
   await app.getButton('Confirm repayment').click();
   await page.getByLabel('Reason').fill('Wrong buyer');
   await app.getButton('Replace').click();

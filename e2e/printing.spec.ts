@@ -1,13 +1,14 @@
 import {openBuyer} from './support/buyers';
 import {recordLumpSale, selectBuyer} from './support/checkout';
 import {expect, test as base} from './support/fixtures';
+import {getVisibleText} from './support/locators';
 import {
   fillPayment,
   openDepositSheet,
   openRepaySheet,
 } from './support/payments';
 import {PrinterPage} from './support/PrinterPage';
-import {getVisibleText, openRecord, openReport} from './support/reports';
+import {openRecord, openReport} from './support/reports';
 
 const test = base.extend({
   printer: ({app}, provide) => provide(new PrinterPage(app)),

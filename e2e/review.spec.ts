@@ -6,13 +6,13 @@ import {
   typeOnSaleKeypad,
 } from './support/checkout';
 import {expect, test} from './support/fixtures';
+import {getGroup, getVisibleText} from './support/locators';
 import {
   confirmAcceptance,
-  getReviewCard,
   openAcceptAllDialog,
   uploadReviewItem,
 } from './support/review';
-import {getVisibleText, openSettingsPane, signOut} from './support/settings';
+import {openSettingsPane, signOut} from './support/settings';
 
 test('the Owner accepts a sale with the deposit that is left', async ({
   app,
@@ -30,7 +30,7 @@ test('the Owner accepts a sale with the deposit that is left', async ({
   await clerkApp.setNetworkMode('Normal');
 
   await openSettingsPane(app, 'review.title');
-  await expect(getReviewCard(app, 'Buyer A')).toContainText(
+  await expect(getGroup(app, 'Buyer A')).toContainText(
     'deposit was no longer enough',
   );
   await app.getButton('Check and accept').click();
@@ -71,9 +71,7 @@ test('a late offline sale for a settled truckload goes to review', async ({
 
   await expect(page.getByText(/Sale P-\w{4}-1 was not posted/)).toBeVisible();
   await openSettingsPane(app, 'review.title');
-  await expect(getReviewCard(app, 'Buyer A')).toContainText(
-    'truckload was settled',
-  );
+  await expect(getGroup(app, 'Buyer A')).toContainText('truckload was settled');
   expect(await owner.listRecords()).toEqual([]);
 });
 

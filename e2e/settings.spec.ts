@@ -4,10 +4,10 @@ import {
   recordLumpSale,
 } from './support/checkout';
 import {expect, test} from './support/fixtures';
+import {getRow} from './support/locators';
 import {restartOffline} from './support/network';
 import {
   getBusinessSwitch,
-  getRow,
   openSettingsPane,
   openSignOutDialog,
   removeMember,

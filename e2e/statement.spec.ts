@@ -1,14 +1,14 @@
-import {getFigure} from './support/buyers';
 import {
   chooseDatePreset,
-  createSales,
   getPngSize,
   openStatement,
   readSharedFile,
 } from './support/documents';
 import {expect, test as base} from './support/fixtures';
+import {getGroup} from './support/locators';
 import {recordDeposit} from './support/payments';
 import {PrinterPage} from './support/PrinterPage';
+import {createSales} from './support/records';
 
 const DAY_MS = 86_400_000;
 
@@ -28,21 +28,22 @@ const test = base.extend({
 test.beforeEach(async ({app, owner, buyer}) => {
   await app.open(owner);
   await openStatement(app, buyer);
-  await getFigure(app.page, 'Closing debt').waitFor();
+  await getGroup(app, 'Closing debt').waitFor();
 });
 
 test.describe('the statement', {tag: '@trading'}, () => {
   test('runs from the opening debt of this month to the closing balances', async ({
+    app,
     page,
   }) => {
-    await expect(getFigure(page, 'Opening debt')).toContainText('100.00');
+    await expect(getGroup(app, 'Opening debt')).toContainText('100.00');
     await expect(page.getByRole('button', {name: 'No.'})).toHaveText([
       /No\.2.*\+256\.00.*356\.00/,
       /No\.3.*−120\.00.*236\.00/,
       /No\.4.*Deposit \+50\.00.*236\.00/,
     ]);
-    await expect(getFigure(page, 'Closing debt')).toContainText('¥236.00');
-    await expect(getFigure(page, 'Closing deposit')).toContainText('50.00');
+    await expect(getGroup(app, 'Closing debt')).toContainText('¥236.00');
+    await expect(getGroup(app, 'Closing deposit')).toContainText('50.00');
   });
 
   test('includes older records in a longer range', async ({app, page}) => {
@@ -51,7 +52,7 @@ test.describe('the statement', {tag: '@trading'}, () => {
     await expect(page.getByRole('button', {name: 'No.1'})).toContainText(
       '+100.00',
     );
-    await expect(getFigure(page, 'Opening debt')).toHaveText(/debt0\.00/);
+    await expect(getGroup(app, 'Opening debt')).toHaveText(/debt0\.00/);
   });
 
   test('prints', async ({app}) => {

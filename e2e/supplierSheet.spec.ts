@@ -1,6 +1,6 @@
-import {getFigure} from './support/buyers';
 import {getPngSize, readSharedFile} from './support/documents';
 import {expect, test} from './support/fixtures';
+import {getGroup} from './support/locators';
 import {PrinterPage} from './support/PrinterPage';
 import {createLine, openTruckload} from './support/truckloads';
 
@@ -26,21 +26,21 @@ test.describe('the supplier sheet', {tag: '@trading'}, () => {
     await app.getButton('Supplier sheet').click();
   });
 
-  test('takes 6% of ¥36,900.00 as −¥2,214.00', async ({page}) => {
-    await expect(getFigure(page, 'Total sales (3)')).toContainText('36,900.00');
-    await expect(getFigure(page, 'Commission (6%)')).toContainText('−2,214.00');
-    await expect(getFigure(page, 'Advance')).toContainText('−5,000.00');
-    await expect(getFigure(page, 'Net amount')).toContainText('¥29,686.00');
+  test('takes 6% of ¥36,900.00 as −¥2,214.00', async ({app}) => {
+    await expect(getGroup(app, 'Total sales (3)')).toContainText('36,900.00');
+    await expect(getGroup(app, 'Commission (6%)')).toContainText('−2,214.00');
+    await expect(getGroup(app, 'Advance')).toContainText('−5,000.00');
+    await expect(getGroup(app, 'Net amount')).toContainText('¥29,686.00');
   });
 
   test('breaks the sales down into products, lump sales and adjustments', async ({
-    page,
+    app,
   }) => {
-    await expect(getFigure(page, 'Tomatoes')).toHaveText(
+    await expect(getGroup(app, 'Tomatoes')).toHaveText(
       /12000 jin.*3\.00.*36,000\.00/,
     );
-    await expect(getFigure(page, 'Lump sales (1)')).toContainText('1,000.00');
-    await expect(getFigure(page, 'Sale adjustments')).toContainText('−100.00');
+    await expect(getGroup(app, 'Lump sales (1)')).toContainText('1,000.00');
+    await expect(getGroup(app, 'Sale adjustments')).toContainText('−100.00');
   });
 
   test('prints', async ({app}) => {

@@ -6,8 +6,9 @@ import {
   typeOnSaleKeypad,
 } from './support/checkout';
 import {expect, test} from './support/fixtures';
+import {getRow, getVisibleText} from './support/locators';
 import {refuseRequests, restartOffline} from './support/network';
-import {getRow, getVisibleText, openSettingsPane} from './support/settings';
+import {openSettingsPane} from './support/settings';
 
 const LIVE_UPDATE_TIMEOUT_MS = 2_000;
 

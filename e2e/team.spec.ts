@@ -1,10 +1,10 @@
 import {Account, generateContact} from './support/Account';
 import {recordLumpSale} from './support/checkout';
 import {expect, test} from './support/fixtures';
+import {getRow} from './support/locators';
 import {
   createInvite,
   getBusinessSwitch,
-  getRow,
   openMemberSheet,
   openSettingsPane,
   removeMember,

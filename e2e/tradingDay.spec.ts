@@ -1,5 +1,5 @@
 import {randomInt} from 'node:crypto';
-import {getFigure, openBuyer} from './support/buyers';
+import {openBuyer} from './support/buyers';
 import {
   addSaleLine,
   focusPaidNow,
@@ -13,6 +13,7 @@ import {
   typeOnSaleKeypad,
 } from './support/checkout';
 import {expect, test} from './support/fixtures';
+import {getGroup} from './support/locators';
 import {recordDeposit, recordRepayment} from './support/payments';
 import {PrinterPage} from './support/PrinterPage';
 import {countCash, getRecordRows, openReport} from './support/reports';
@@ -105,7 +106,7 @@ test(
       await typeOnSaleKeypad(app, '15');
       await focusPaidNow(app);
       await typeOnSaleKeypad(app, '50');
-      await expect(getFigure(page, '找零')).toContainText('¥5.00');
+      await expect(getGroup(app, '找零')).toContainText('¥5.00');
       await saveTruckloadSale(app);
     });
 
@@ -143,7 +144,7 @@ test(
     await test.step('settle a debt with a round-off', async () => {
       await openBuyer(app, SHOP);
       await recordRepayment(app, {amount: '260', isRoundOffOn: true});
-      await expect(getFigure(page, '欠款')).toContainText('¥0.00');
+      await expect(getGroup(app, '欠款')).toContainText('¥0.00');
     });
 
     await test.step("print the repayment's receipt", async () => {
@@ -197,7 +198,7 @@ test(
         [CUCUMBERS, '345.00'], // (40 + 15 + 60) × 3.00
       ];
       for (const [label, amount] of expectedFigures) {
-        await expect(getFigure(page, label)).toContainText(amount);
+        await expect(getGroup(app, label)).toContainText(amount);
       }
     });
   },

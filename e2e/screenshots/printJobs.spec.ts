@@ -10,13 +10,8 @@ import {
   typeOnSaleKeypad,
 } from '../support/checkout';
 import {PrinterPage} from '../support/PrinterPage';
-import {
-  createCreditNote,
-  createSales,
-  openRecord,
-  openReport,
-  voidRecord,
-} from '../support/reports';
+import {createCreditNote, createSales, voidRecord} from '../support/records';
+import {openRecord, openReport} from '../support/reports';
 import {expect, test} from './fixtures';
 
 const PAPERS = {

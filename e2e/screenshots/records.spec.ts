@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {recordLumpSale} from '../support/checkout';
+import {getGroup} from '../support/locators';
+import {createCreditNote} from '../support/records';
 import {
-  createCreditNote,
-  getField,
   getRecordRow,
   getRecordRows,
   openRecord,
@@ -105,11 +105,11 @@ test('sale detail and its actions', async ({
     .click();
   await capture('record-void');
   await app.getButton(t('records.void.confirm')).click();
-  await expect(getField(app, t('terms.status'))).toHaveText(
+  await expect(getGroup(app, t('terms.status'))).toHaveText(
     t('terms.saleStatus.void'),
   );
   await capture('record-voided');
-  await getField(app, t('records.audit.title')).evaluate(trail =>
+  await getGroup(app, t('records.audit.title')).evaluate(trail =>
     trail.scrollIntoView(),
   );
   await capture('record-audit-trail');

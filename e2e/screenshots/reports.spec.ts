@@ -1,7 +1,7 @@
 import {recordLumpSale} from '../support/checkout';
+import {getVisibleText} from '../support/locators';
 import {
   getRecordRows,
-  getVisibleText,
   lookUpReceipt,
   openFilter,
   openReport,

@@ -1,9 +1,6 @@
+import {getGroup} from '../support/locators';
 import {refuseRequests} from '../support/network';
-import {
-  getReviewCard,
-  openAcceptAllDialog,
-  uploadReviewItem,
-} from '../support/review';
+import {openAcceptAllDialog, uploadReviewItem} from '../support/review';
 import {openSettingsPane} from '../support/settings';
 import {test} from './fixtures';
 
@@ -63,21 +60,19 @@ test('owner review', async ({app, owner, language, capture}) => {
     'truckload_settled',
   );
   await uploadReviewItem(clerk, 'sale', {lines: null}, 'validation_failed');
-  await getReviewCard(app, texts.label).waitFor();
+  await getGroup(app, texts.label).waitFor();
   await capture('review');
 
   await app
-    .getButton(t('review.checkAndAccept'), getReviewCard(app, texts.label))
+    .getButton(t('review.checkAndAccept'), getGroup(app, texts.label))
     .click();
   await app.waitForDialog(t('review.closedTruckload.title'));
   await capture('review-settled-truckload');
   await app.getButton(t('common.cancel')).click();
-  await getReviewCard(app, t('review.unreadable')).scrollIntoViewIfNeeded();
+  await getGroup(app, t('review.unreadable')).scrollIntoViewIfNeeded();
   await capture('review-unreadable');
 
-  await app
-    .getButton(t('review.discard'), getReviewCard(app, texts.label))
-    .click();
+  await app.getButton(t('review.discard'), getGroup(app, texts.label)).click();
   const dialog = await app.waitForDialog(t('review.discardTitle'));
   await app.getButton(t('review.discard'), dialog).click();
   await capture('review-discard');
@@ -118,7 +113,7 @@ test('records left by a colleague', async ({
   await capture('review-accept-all-stopped');
   await app.getButton(t('common.close')).click();
 
-  await getReviewCard(app, texts.longBuyer).waitFor({state: 'hidden'});
+  await getGroup(app, texts.longBuyer).waitFor({state: 'hidden'});
   await app.getButton(t('review.acceptBuyerFirst')).scrollIntoViewIfNeeded();
   await capture('review-buyer-first');
   await app.getButton(t('review.acceptBuyerFirst')).click();

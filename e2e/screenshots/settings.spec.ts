@@ -1,8 +1,8 @@
 import {recordLumpSale} from '../support/checkout';
+import {getRow} from '../support/locators';
 import {refuseRequests} from '../support/network';
 import {
   createInvite,
-  getRow,
   openMemberSheet,
   openSettingsPane,
   openSignOutDialog,

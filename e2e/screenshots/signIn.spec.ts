@@ -1,9 +1,9 @@
 import {Account, generateContact} from '../support/Account';
+import {getRow} from '../support/locators';
 import {refuseRequests} from '../support/network';
 import {
   createInvite,
   getBusinessSwitch,
-  getRow,
   removeMember,
 } from '../support/settings';
 import {exhaustCodeAttempts, requestCode, submitCode} from '../support/signIn';

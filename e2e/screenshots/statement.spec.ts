@@ -1,10 +1,7 @@
-import {
-  chooseDatePreset,
-  createSales,
-  openStatement,
-} from '../support/documents';
+import {chooseDatePreset, openStatement} from '../support/documents';
 import {refuseRequests} from '../support/network';
 import {recordDeposit} from '../support/payments';
+import {createSales} from '../support/records';
 import {test} from './documents';
 
 test('statement', async ({app, page, capture, captureDocument, openDemo}) => {

@@ -1,9 +1,9 @@
+import {getRow} from '../support/locators';
+import {createCreditNote} from '../support/records';
 import {
   addLine,
   createLine,
-  createTruckloadCreditNote,
   filterByStatus,
-  getRow,
   listTruckloads,
   openAddLineSheet,
   openAddTruckloadSheet,
@@ -163,7 +163,11 @@ test('a truckload with extreme data', async ({
     total: MAX_AMOUNT,
     lines: [{product: name, qty: '999999.999', unit: 'kg', unitPrice: 1_000}],
   });
-  await createTruckloadCreditNote(owner, sale, 5_040, 'Bruised');
+  await createCreditNote(owner, sale, {
+    amount: 5_040,
+    reason: 'Bruised',
+    deductFromTruckload: true,
+  });
   await createLine(owner, truckload, name, -MAX_AMOUNT);
   for (let index = 0; index < 8; index += 1) {
     await createLine(owner, truckload, 'adjustment', 5_000);

@@ -1,20 +1,11 @@
-export function getBuyerRow(app, name) {
-  return app.page.getByRole('button').filter({
-    has: app.page.getByText(name, {exact: true}),
-  });
-}
+import {getRow} from './locators';
 
 /** Opens Buyer Detail through the Buyers section, on any layout. */
 export async function openBuyer(app, name) {
   await app.openSection('buyers');
   await app.page.getByRole('searchbox').fill(name);
-  await getBuyerRow(app, name).click();
+  await getRow(app, name).click();
   await app.page.getByRole('heading', {name, exact: true}).waitFor();
-}
-
-/** Returns a labelled figure, such as the Debt card. */
-export function getFigure(container, label) {
-  return container.getByRole('group', {name: label, exact: true});
 }
 
 /** `tab` is paid, repayments, deposits or corrections. */

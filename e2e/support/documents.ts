@@ -16,12 +16,6 @@ export function getPngSize(bytes) {
   return {width: bytes.readUInt32BE(16), height: bytes.readUInt32BE(20)};
 }
 
-export async function createSales(owner, buyer, saleCount) {
-  for (let index = 0; index < saleCount; index += 1) {
-    await owner.createSale(buyer, {total: 1_000});
-  }
-}
-
 export async function openStatement(app, buyer) {
   await openBuyer(app, buyer.name);
   await app.getButton(app.t('statement.title')).click();

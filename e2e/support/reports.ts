@@ -1,6 +1,4 @@
 import {expect} from '@playwright/test';
-import {randomUUID} from 'node:crypto';
-import {getFigure} from './buyers';
 
 /** `tab` is sales, unpaid, paid, repayments or dailySummary. */
 export async function openReport(app, tab = 'sales') {
@@ -19,16 +17,6 @@ export function getRecordRow(app, record, container = app.page) {
   return container.getByRole('button', {
     name: new RegExp(`No\\.${record.receiptNo}\\b`),
   });
-}
-
-/** Returns a labelled figure or field. */
-export function getField(app, label, container = app.page) {
-  return getFigure(container, label);
-}
-
-/** Leaves out the screens behind the current one. */
-export function getVisibleText(app, text) {
-  return app.page.getByText(text).filter({visible: true});
 }
 
 /** On a phone, the buyer, clerk and truckload filters need the Filters sheet to be open. */
@@ -78,44 +66,4 @@ export async function countCash(app, amount) {
   await app.typeOnKeypad(amount, sheet);
   await app.getButton(app.t('common.save'), sheet).click();
   await expect(sheet).toBeHidden();
-}
-
-export async function createSales(account, buyer, saleCount) {
-  const sales = [];
-  while (sales.length < saleCount) {
-    sales.push(await account.createSale(buyer, {total: 1_000}));
-  }
-  return sales;
-}
-
-export async function createCreditNote(account, sale, fields) {
-  const {data} = await account.api.createCreditNote({
-    body: {
-      clientId: randomUUID(),
-      deviceId: sale.deviceId,
-      saleId: sale.id,
-      reason: 'Spoiled',
-      ...fields,
-    },
-  });
-  return data;
-}
-
-export function voidRecord(account, record, reason = 'Mistake') {
-  return account.api.voidRecord({path: {recordId: record.id}, body: {reason}});
-}
-
-export async function fetchTruckload(account, truckload) {
-  const {data} = await account.api.getTruckload({
-    path: {truckloadId: truckload.id},
-  });
-  return data;
-}
-
-export async function settleTruckload(account, truckload) {
-  const {netAmount} = await fetchTruckload(account, truckload);
-  await account.api.settleTruckload({
-    path: {truckloadId: truckload.id},
-    body: {expectedNetAmount: netAmount},
-  });
 }

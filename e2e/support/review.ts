@@ -24,10 +24,6 @@ export async function uploadReviewItem(
   return clientId;
 }
 
-export function getReviewCard(app, title) {
-  return app.page.getByRole('group', {name: title, exact: true});
-}
-
 export async function confirmAcceptance(app) {
   const dialog = await app.waitForDialog(
     app.t('records.correction.reviewTitle'),

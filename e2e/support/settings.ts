@@ -1,13 +1,4 @@
-/** Screens of other sections stay mounted, so only visible text counts. */
-export function getVisibleText(app, text) {
-  return app.page.getByText(text).filter({visible: true});
-}
-
-export function getRow(app, title) {
-  return app.page
-    .getByRole('button')
-    .filter({has: app.page.getByText(title, {exact: true})});
-}
+import {getRow} from './locators';
 
 export async function openSettingsPane(app, titleKey) {
   await app.openSection('settings');

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {getFigure} from './buyers';
+import {getGroup, getRow} from './locators';
 
 export async function createLine(owner, truckload, label, amount) {
   await owner.api.createSettlementLine({
@@ -8,40 +8,13 @@ export async function createLine(owner, truckload, label, amount) {
   });
 }
 
-export async function createTruckloadCreditNote(owner, sale, amount, reason) {
-  await owner.api.createCreditNote({
-    body: {
-      clientId: randomUUID(),
-      deviceId: sale.deviceId,
-      saleId: sale.id,
-      amount,
-      reason,
-      deductFromTruckload: true,
-    },
-  });
-}
-
 export async function listTruckloads(owner) {
   const {data} = await owner.api.listTruckloads();
   return data;
 }
 
-export async function settleTruckload(owner, truckload, expectedNetAmount = 0) {
-  await owner.api.settleTruckload({
-    path: {truckloadId: truckload.id},
-    body: {expectedNetAmount},
-  });
-}
-
-/** Returns the row of a truckload by its plate, or of a settlement line by its label. */
-export function getRow(app, title) {
-  return app.page
-    .getByRole('button')
-    .filter({has: app.page.getByText(title, {exact: true})});
-}
-
 export function getNetAmount(app) {
-  return getFigure(app.page, app.t('truckloads.netAmount')).first();
+  return getGroup(app, app.t('truckloads.netAmount')).first();
 }
 
 export async function filterByStatus(app, status) {
@@ -94,4 +67,19 @@ export async function addLine(app, label, digits) {
 export async function openSettleDialog(app, {plate}) {
   await app.getButton(app.t('truckloads.settlement.action')).click();
   return app.waitForDialog(app.t('truckloads.settlement.title', {plate}));
+}
+
+export async function fetchTruckload(account, truckload) {
+  const {data} = await account.api.getTruckload({
+    path: {truckloadId: truckload.id},
+  });
+  return data;
+}
+
+export async function settleTruckload(account, truckload) {
+  const {netAmount} = await fetchTruckload(account, truckload);
+  await account.api.settleTruckload({
+    path: {truckloadId: truckload.id},
+    body: {expectedNetAmount: netAmount},
+  });
 }
