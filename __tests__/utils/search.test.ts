@@ -6,6 +6,7 @@ const BUYERS = [
   {name: '单大姐', phone: null},
   {name: '绿源超市', phone: null},
   {name: 'Corner Shop', phone: null},
+  {name: 'B2 (C++)', phone: null},
 ];
 
 test.each([
@@ -18,6 +19,10 @@ test.each([
   ['full-width capitals', 'ＣＯＲＮＥＲ', ['Corner Shop']],
   ['phone digits', '138001', ['老王蔬菜']],
   ['a prefix before an inner match', 'wang', ['王记饭店', '老王蔬菜']],
+  ['pattern syntax as text', '(c++', ['B2 (C++)']],
+  ['nothing for a wildcard', '.*', []],
+  ['nothing for initials that skip a character', 'lsc', []],
+  ['nothing for a pasted page of text', 'w'.repeat(100_000), []],
   ['nothing for an unknown name', 'zhao', []],
 ])('a search finds %s', (_description, query, expectedNames) => {
   const matches = searchByName(

@@ -1,25 +1,27 @@
 import {pinyin} from 'pinyin-pro';
+import {MAX_NAME_LENGTH} from '../constants/limits';
 import {normalizeName} from '../ledger/names';
 import {sleep} from './timers';
 
-/** The spellings of one character: itself, then each of its pinyin readings. */
-type Spellings = string[];
-
-interface IndexedName {
-  characters: Spellings[];
-  /** The first letter of every spelling. A name cannot match a query that starts with another. */
-  initials: string;
-}
-
 const INDEX_BATCH_SIZE = 250;
 const HAN_CHARACTER = /[\u3400-\u9fff]/;
+/** The longest pinyin syllable, zhuang, has six letters. */
+const MAX_QUERY_LENGTH = 6 * MAX_NAME_LENGTH;
+/** In an indexed name, skips the rest of one line and goes to any spelling on the next. */
+const NEXT_CHARACTER_PATTERN = '(?:.*\\n.* )';
 
-const spellingsByCharacter = new Map<string, Spellings>();
-const indexedNames = new Map<string, IndexedName>();
+const spellingsByCharacter = new Map<string, string>();
+const indexedNames = new Map<string, string>();
 
-function getCharacterSpellings(character: string): Spellings {
+/** Pinyin keyboards separate uncommitted syllables with spaces or apostrophes. */
+function normalizeQuery(text: string): string {
+  return normalizeName(text).replace(/[ '’]/g, '');
+}
+
+/** Returns the character and each of its pinyin readings, each after a space. */
+function getSpellings(character: string): string {
   let spellings = spellingsByCharacter.get(character);
-  if (!spellings) {
+  if (spellings === undefined) {
     // Every reading is kept, because names use rare ones: 单 is both dan and shan.
     const readings = HAN_CHARACTER.test(character)
       ? pinyin(character, {
@@ -29,21 +31,17 @@ function getCharacterSpellings(character: string): Spellings {
           v: true,
         })
       : [];
-    spellings = [character, ...readings];
+    spellings = ` ${[character, ...new Set(readings)].join(' ')}`;
     spellingsByCharacter.set(character, spellings);
   }
   return spellings;
 }
 
-function indexName(name: string): IndexedName {
+/** Returns one line of spellings per character: 老单 is " 老 lao\n 单 dan shan chan". */
+function indexName(name: string): string {
   let indexedName = indexedNames.get(name);
-  if (!indexedName) {
-    const characters = [...normalizeQuery(name)].map(getCharacterSpellings);
-    const initials = characters
-      .flat()
-      .map(spelling => spelling[0])
-      .join('');
-    indexedName = {characters, initials};
+  if (indexedName === undefined) {
+    indexedName = Array.from(normalizeQuery(name), getSpellings).join('\n');
     indexedNames.set(name, indexedName);
   }
   return indexedName;
@@ -63,38 +61,16 @@ export async function prepareSearch(
   }
 }
 
-/** Pinyin keyboards separate uncommitted syllables with spaces or apostrophes. */
-function normalizeQuery(text: string): string {
-  return normalizeName(text).replace(/[ '’]/g, '');
-}
-
-/** True if `query` is a run of spelling prefixes of the characters from `index` on. */
-function matchesFrom(
-  characters: Spellings[],
-  index: number,
-  query: string,
-): boolean {
-  if (query === '') {
-    return true;
-  }
-  for (const spelling of characters[index] ?? []) {
-    for (let length = 1; length <= spelling.length; length += 1) {
-      if (spelling[length - 1] !== query[length - 1]) {
-        break;
-      }
-      if (matchesFrom(characters, index + 1, query.slice(length))) {
-        return true;
-      }
-    }
-  }
-  return false;
-}
-
-function findMatchIndex(name: string, query: string): number {
-  const {characters, initials} = indexName(name);
-  return initials.includes(query.charAt(0))
-    ? characters.findIndex((_, index) => matchesFrom(characters, index, query))
-    : -1;
+/**
+ * Matches an indexed name in which `query` starts a spelling, and each further letter either
+ * continues that spelling or starts one of the next character. Hermes runs such a pattern several
+ * times faster than the same loops in JavaScript.
+ */
+function buildNamePattern(query: string): string {
+  const escapedLetters = Array.from(query, letter =>
+    letter.replace(/[\\^$.*+?()[\]{}|]/, '\\$&'),
+  );
+  return ` ${escapedLetters.join(`${NEXT_CHARACTER_PATTERN}?`)}`;
 }
 
 /**
@@ -111,17 +87,22 @@ export function searchByName<Item>(
   if (query === '') {
     return items;
   }
-  const isNumeric = /^\d+$/.test(query);
+  if (query.length > MAX_QUERY_LENGTH) {
+    return [];
+  }
+  const namePattern = new RegExp(buildNamePattern(query));
+  const prefixPattern = new RegExp(`^.*${namePattern.source}`);
+  const phonePattern = /^\d+$/.test(query)
+    ? new RegExp([...query].join('\\D*'))
+    : null;
   const prefixMatches: Item[] = [];
   const otherMatches: Item[] = [];
   for (const item of items) {
-    const matchIndex = findMatchIndex(getName(item), query);
-    if (matchIndex === 0) {
-      prefixMatches.push(item);
-    } else if (
-      matchIndex > 0 ||
-      (isNumeric && getPhone?.(item)?.replace(/\D/g, '').includes(query))
-    ) {
+    const indexedName = indexName(getName(item));
+    if (namePattern.test(indexedName)) {
+      const isPrefix = prefixPattern.test(indexedName);
+      (isPrefix ? prefixMatches : otherMatches).push(item);
+    } else if (phonePattern?.test(getPhone?.(item) ?? '')) {
       otherMatches.push(item);
     }
   }
