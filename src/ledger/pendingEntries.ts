@@ -32,6 +32,11 @@ export function applyPendingEntries(
   rows: LedgerRows & Partial<LedgerView>,
   entries: readonly QueueEntry[],
 ): LedgerView {
+  const pendingRecords = rows.pendingRecords ?? [];
+  if (entries.length === 0) {
+    // The usual case after a pull, which need not copy thousands of buyers.
+    return {...rows, pendingRecords};
+  }
   const mutableRows: MutableRows = {
     businessId: rows.business.id,
     buyers: new Map(rows.buyers),
@@ -63,7 +68,7 @@ export function applyPendingEntries(
             newPrices,
             MAX_BUSINESS_PRICE_COUNT,
           ),
-    pendingRecords: (rows.pendingRecords ?? []).concat(newRecords),
+    pendingRecords: pendingRecords.concat(newRecords),
   };
 }
 

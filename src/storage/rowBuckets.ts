@@ -51,9 +51,16 @@ export function buildBucketWrites(
 }
 
 function listChangedIds(previousRows: RowsById, nextRows: RowsById): string[] {
-  const writtenIds = [...nextRows.keys()].filter(
-    id => nextRows.get(id) !== previousRows.get(id),
-  );
-  const removedIds = [...previousRows.keys()].filter(id => !nextRows.has(id));
-  return writtenIds.concat(removedIds);
+  const changedIds: string[] = [];
+  nextRows.forEach((row, id) => {
+    if (row !== previousRows.get(id)) {
+      changedIds.push(id);
+    }
+  });
+  previousRows.forEach((_row, id) => {
+    if (!nextRows.has(id)) {
+      changedIds.push(id);
+    }
+  });
+  return changedIds;
 }
