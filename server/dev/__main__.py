@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+import gc
 import logging
 import signal
 import socket
@@ -75,6 +76,8 @@ def main() -> None:
     print("Sign-in codes appear in this log and in the dev panel.", flush=True)
     logging.getLogger("dev").setLevel(logging.INFO)
     app = create_dev_app(database_url)
+    # As in `stallbook.main`, because the UI benchmark times this server.
+    gc.freeze()
     config = uvicorn.Config(
         app, arguments.host, arguments.port, log_level="warning", timeout_graceful_shutdown=3
     )

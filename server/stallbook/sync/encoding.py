@@ -10,7 +10,7 @@ from datetime import UTC, datetime
 from io import BytesIO
 from typing import Any, TypeAlias
 
-from sqlalchemy import ColumnElement, Select, Table, Text, cast, func, select
+from sqlalchemy import ColumnElement, Integer, Select, Table, Text, bindparam, cast, func, select
 
 from stallbook.businesses.schemas import Member
 from stallbook.buyers.schemas import Buyer, ProductPrice
@@ -25,22 +25,36 @@ from stallbook.truckloads.queries import build_truckloads
 
 BATCH_ROW_COUNT = 250
 
-RowConditions: TypeAlias = Mapping[Table, ColumnElement[bool]]
+RowQuery: TypeAlias = Select[*tuple[Any, ...]]
+RowQueries: TypeAlias = Mapping[Table, RowQuery]
 
 
-def _select_with_json_text(table: Table, column_name: str) -> Select[*tuple[Any, ...]]:
+def _select_with_json_text(table: Table, column_name: str) -> RowQuery:
     """Select the JSONB array `column_name` as `json_text`, and an empty array in its place."""
     return select(
         *(column for column in table.c if column.name != column_name),
         cast(table.c[column_name], Text).label("json_text"),
         func.jsonb_build_array().label(column_name),
-    )
+    ).limit(bindparam("max_row_count", type_=Integer))
 
 
-SELECT_BUYERS = _select_with_json_text(buyers, "last_prices")
-SELECT_RECORDS = _select_with_json_text(records, "lines").order_by(
-    records.c.created_at, records.c.receipt_no
-)
+UNFILTERED_QUERIES: RowQueries = {
+    members: select(members),
+    buyers: _select_with_json_text(buyers, "last_prices"),
+    records: _select_with_json_text(records, "lines").order_by(
+        records.c.created_at, records.c.receipt_no
+    ),
+    truckloads: select(truckloads),
+    review_items: select(review_items),
+}
+
+
+def build_row_queries(conditions: Mapping[Table, ColumnElement[bool]]) -> RowQueries:
+    """Build one query per table, for the rows of the parameter `business_id` that match."""
+    return {
+        table: query.where(table.c.business_id == bindparam("business_id"), conditions[table])
+        for table, query in UNFILTERED_QUERIES.items()
+    }
 
 
 def encode_empty_change_set(read: BusinessRead) -> bytes:
@@ -48,25 +62,23 @@ def encode_empty_change_set(read: BusinessRead) -> bytes:
 
 
 async def encode_change_set(
-    read: BusinessRead, conditions: RowConditions, product_prices: list[ProductPrice]
+    read: BusinessRead,
+    queries: RowQueries,
+    parameters: Mapping[str, object],
+    product_prices: list[ProductPrice],
 ) -> bytes:
-    """Encode the business's rows that match their table's entry in `conditions`."""
-
-    def match_rows(table: Table) -> ColumnElement[bool]:
-        return (table.c.business_id == read.business_id) & conditions[table]
-
     encoded_buyers = (
         _encode_buyer(row)
-        async for rows in _stream_batches(read, SELECT_BUYERS.where(match_rows(buyers)))
+        async for rows in _stream_batches(read, queries[buyers], parameters)
         for row in rows
     )
     encoded_records = (
         _encode_record(record, row.json_text)
-        async for rows in _stream_batches(read, SELECT_RECORDS.where(match_rows(records)))
+        async for rows in _stream_batches(read, queries[records], parameters)
         for row, record in zip(rows, await build_records(read, rows), strict=True)
     )
     member_rows, truckload_rows, review_item_rows = [
-        (await read.connection.execute(select(table).where(match_rows(table)))).all()
+        (await read.connection.execute(queries[table], parameters)).all()
         for table in (members, truckloads, review_items)
     ]
 
@@ -126,13 +138,14 @@ def _append_field(object_json: str, name: str, value_json: str) -> str:
 
 
 async def _stream_batches(
-    read: BusinessRead, statement: Select[*tuple[Any, ...]]
+    read: BusinessRead, query: RowQuery, parameters: Mapping[str, object]
 ) -> AsyncIterator[Sequence[TableRow]]:
     # Most results fit one batch, for which a server-side cursor would take five round trips.
-    first_rows = (await read.connection.execute(statement.limit(BATCH_ROW_COUNT))).all()
+    batch_parameters = {**parameters, "max_row_count": BATCH_ROW_COUNT}
+    first_rows = (await read.connection.execute(query, batch_parameters)).all()
     if len(first_rows) < BATCH_ROW_COUNT:
         yield first_rows
         return
-    async with read.connection.stream(statement) as result:
+    async with read.connection.stream(query, {**parameters, "max_row_count": None}) as result:
         async for rows in result.yield_per(BATCH_ROW_COUNT).partitions():
             yield rows

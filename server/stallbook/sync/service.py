@@ -1,6 +1,8 @@
 """The snapshot that fills a device's cache, and the change feed that keeps it current."""
 
-from sqlalchemy import bindparam, select, true
+from collections.abc import Mapping
+
+from sqlalchemy import ColumnElement, Table, bindparam, select, true
 
 from stallbook.buyers.prices import extract_prices, list_recent_sales, select_latest_prices
 from stallbook.buyers.schemas import ProductPrice
@@ -8,13 +10,13 @@ from stallbook.errors import SnapshotRequiredError
 from stallbook.ledger.enums import RecordType, ReviewStatus, TruckloadStatus
 from stallbook.models import buyers, members, records, review_items, truckloads
 from stallbook.records.queries import IS_OPEN_SALE
-from stallbook.sync.encoding import RowConditions, encode_change_set, encode_empty_change_set
+from stallbook.sync.encoding import build_row_queries, encode_change_set, encode_empty_change_set
 from stallbook.transactions import BusinessRead, Caller, read_business
 
 MAX_VERSION_LAG = 5_000
 PRICE_SALE_COUNT = 1_000
 
-SNAPSHOT_CONDITIONS: RowConditions = {
+SNAPSHOT_CONDITIONS: dict[Table, ColumnElement[bool]] = {
     # Removed members and deleted buyers are included, because old records reference them.
     members: true(),
     buyers: true(),
@@ -23,11 +25,22 @@ SNAPSHOT_CONDITIONS: RowConditions = {
     review_items: review_items.c.status == ReviewStatus.PENDING,
 }
 
+
+def _match_changed_rows(table: Table) -> ColumnElement[bool]:
+    # The upper bound excludes no row. Without it, the planner counts the higher versions of other
+    # businesses as matches, and scans this business's whole history instead of the version index.
+    return (table.c.version > bindparam("since")) & (table.c.version <= bindparam("version"))
+
+
+SNAPSHOT_QUERIES = build_row_queries(SNAPSHOT_CONDITIONS)
+CHANGE_QUERIES = build_row_queries(
+    {table: _match_changed_rows(table) for table in SNAPSHOT_CONDITIONS}
+)
 SELECT_CHANGED_SALES = (
     select(records.c.id, records.c.created_at, records.c.lines, records.c.voided)
     .where(
         records.c.business_id == bindparam("business_id"),
-        records.c.version > bindparam("since"),
+        _match_changed_rows(records),
         records.c.type == RecordType.SALE,
     )
     .order_by(records.c.receipt_no.desc())
@@ -36,7 +49,9 @@ SELECT_CHANGED_SALES = (
 
 async def encode_snapshot(caller: Caller) -> bytes:
     async with read_business(caller) as read:
-        return await encode_change_set(read, SNAPSHOT_CONDITIONS, await _list_all_prices(read))
+        parameters = {"business_id": read.business_id}
+        prices = await _list_all_prices(read)
+        return await encode_change_set(read, SNAPSHOT_QUERIES, parameters, prices)
 
 
 async def encode_changes(caller: Caller, since: int) -> bytes:
@@ -48,16 +63,18 @@ async def encode_changes(caller: Caller, since: int) -> bytes:
             )
         if since == version:
             return encode_empty_change_set(read)
-        conditions = {table: table.c.version > since for table in SNAPSHOT_CONDITIONS}
-        return await encode_change_set(read, conditions, await _list_changed_prices(read, since))
+        parameters = {"business_id": read.business_id, "since": since, "version": version}
+        prices = await _list_changed_prices(read, parameters)
+        return await encode_change_set(read, CHANGE_QUERIES, parameters, prices)
 
 
 async def _list_all_prices(read: BusinessRead) -> list[ProductPrice]:
     return select_latest_prices(extract_prices(await list_recent_sales(read, PRICE_SALE_COUNT)))
 
 
-async def _list_changed_prices(read: BusinessRead, since: int) -> list[ProductPrice]:
-    parameters = {"business_id": read.business_id, "since": since}
+async def _list_changed_prices(
+    read: BusinessRead, parameters: Mapping[str, object]
+) -> list[ProductPrice]:
     changed_sales = (await read.connection.execute(SELECT_CHANGED_SALES, parameters)).all()
     # A void makes an older price current again, so the device needs the whole list.
     if any(sale.voided for sale in changed_sales):
