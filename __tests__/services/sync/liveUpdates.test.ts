@@ -34,6 +34,17 @@ test('an event during a pull causes another pull', async () => {
   expect(sync.getBuyer(buyer.id).debtBalance).toBe(5_300);
 });
 
+test("the event of a device's own sale causes no second pull", async () => {
+  const {buyer, network, sync} = await setUpSync();
+  const pullCount = network.countRequests('GET /changes');
+  network.interceptNextRequest('POST /sales', delayResponse(100));
+
+  await sync.queue.saveRecord(buildSaleOperation(buyer));
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(network.countRequests('GET /changes')).toBe(pullCount + 1);
+});
+
 test('a device with a live socket does not poll', async () => {
   const {network} = await setUpSync();
   const requestCount = network.requestLines.length;

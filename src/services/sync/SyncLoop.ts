@@ -30,6 +30,11 @@ export class SyncLoop {
     return this.nextCycle;
   }
 
+  /** Resolves at once if no cycle is running. */
+  waitForCurrentCycle(): Promise<void> {
+    return this.currentCycle;
+  }
+
   private async runCycle(): Promise<void> {
     const {statusStore, signal, runCycle, isSocketLive} = this.options;
     if (signal.aborted) {

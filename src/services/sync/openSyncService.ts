@@ -113,7 +113,9 @@ function startSyncLoop(
     businessId: scope.businessId,
     network,
     getAccessToken: () => app.auth.getAccessToken(scope.userId),
-    onVersion(version) {
+    async onVersion(version) {
+      // The cycle that posts this device's own sale also pulls that sale's version.
+      await loop.waitForCurrentCycle();
       if (
         version !== ledgerStore.getState().confirmed?.cursor ||
         !statusStore.getState().isOnline
