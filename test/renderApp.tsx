@@ -4,7 +4,7 @@ import {
   render,
   screen,
 } from '@testing-library/react-native';
-import {Dimensions, View} from 'react-native';
+import {Dimensions} from 'react-native';
 import {
   configureReanimatedLogger,
   ReanimatedLogLevel,
@@ -35,9 +35,6 @@ interface RenderOptions {
 export function setWindowSize(size: {width: number; height: number}): void {
   const metrics = {...size, scale: 1, fontScale: 1};
   Dimensions.set({window: metrics, screen: metrics});
-  // The test renderer has no layout, so every view measures as large as the window.
-  View.prototype.measure = callback =>
-    callback(0, 0, size.width, size.height, 0, 0);
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {

@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {useLayoutEffect, useReducer, useRef, useState, type JSX} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors} from '../../constants/colors';
+import {useLayout} from '../../hooks/useLayout';
 import {selectRecordColumns} from './recordColumns';
 import {RecordRow} from './RecordRow';
 import type {RecordListItem} from './recordRowData';
@@ -40,11 +41,11 @@ export function RecordList({
   onEndReached,
 }: RecordListProps): JSX.Element {
   const containerRef = useRef<View>(null);
-  const [width, updateWidth] = useReducer(keepVisibleWidth, 0);
+  const [width, updateWidth] = useReducer(keepVisibleWidth, useLayout().width);
   const [isAtTop, setIsAtTop] = useState(true);
   const columns = selectRecordColumns(width, {hasBuyer, hasOutstanding});
 
-  // The rows wait for the width, which a device measures here before it draws the first frame.
+  // A device measures synchronously, so the first frame of a narrower pane has the right columns.
   useLayoutEffect(() => {
     containerRef.current?.measure((_x, _y, measuredWidth) =>
       updateWidth(measuredWidth),
@@ -56,14 +57,13 @@ export function RecordList({
       ref={containerRef}
       style={styles.container}
       onLayout={({nativeEvent}) => updateWidth(nativeEvent.layout.width)}>
-      {items.length === 0 && (
+      {items.length === 0 ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.emptyContent}>
           {emptyState}
         </ScrollView>
-      )}
-      {items.length > 0 && width > 0 && (
+      ) : (
         <>
           {columns.isTable && (
             <RecordTableHeader
