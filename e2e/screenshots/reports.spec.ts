@@ -67,7 +67,7 @@ test('reports', async ({app, page, openDemo, capture, isPhone}) => {
   }
   const truckloadSheet = await openFilter(app, t('terms.truckload'));
   const settledTruckload = truckloadSheet
-    .getByText(`· ${t('reports.filters.truckloadStatus.settled')}`)
+    .getByText(`· ${t('truckloads.status.settled')}`)
     .first();
   await settledTruckload.waitFor();
   await capture('reports-truckloads');
