@@ -1,7 +1,7 @@
 import {getSaveButton, typeOnSaleKeypad} from './support/checkout';
 import {expect, test} from './support/fixtures';
 import {getGroup} from './support/locators';
-import {openRecord} from './support/reports';
+import {expectRecordDetail, openRecord} from './support/reports';
 import {fetchTruckload, settleTruckload} from './support/truckloads';
 
 async function confirmEdit(app, original) {
@@ -46,6 +46,28 @@ test('editing a sale replaces it', async ({app, owner}) => {
 
   await expect(getGroup(app, 'Audit trail')).toContainText('Replaces No.1');
   expect(await owner.getBuyer(buyer)).toMatchObject({debtBalance: 8_000});
+});
+
+test('Last saved opens the replacement of an edited sale', async ({
+  app,
+  page,
+  owner,
+}) => {
+  const sale = await owner.createSale(await owner.createBuyer(), {
+    total: 5_000,
+  });
+  await app.open(owner);
+  await openRecord(app, sale);
+  await app.getButton('Edit').click();
+  await typeOnSaleKeypad(app, '45');
+  await getSaveButton(app).click();
+  await confirmEdit(app, sale);
+  await getGroup(app, 'Audit trail').getByText('Replaces No.1').waitFor();
+
+  await app.openSection('checkout');
+  await page.getByRole('button', {name: 'Last saved'}).click();
+
+  await expectRecordDetail(app, {receiptNo: 2});
 });
 
 test('editing a repayment replaces it', async ({app, owner}) => {

@@ -25,6 +25,8 @@ export interface LedgerState extends LedgerSources {
   view: LedgerView | null;
   /** This device's latest pulled records, which history lists show until they have reloaded. */
   recentRecords: readonly LedgerRecord[];
+  /** The last record that this device posted, from its queue or as a correction. */
+  lastPostedRecord?: Pick<LedgerRecord, 'id' | 'buyerId'>;
 }
 
 export type LedgerStore = StoreApi<LedgerState>;

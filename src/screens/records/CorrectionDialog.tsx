@@ -6,7 +6,7 @@ import {showToast} from '../../components/Toast';
 import {MAX_NOTE_LENGTH} from '../../constants/limits';
 import {useLedger} from '../../hooks/useLedger';
 import {useOnlineWrite} from '../../hooks/useOnlineWrite';
-import {useAppServices} from '../../hooks/useServices';
+import {useAppServices, useBusinessServices} from '../../hooks/useServices';
 import {useTextField} from '../../hooks/useTextField';
 import {calculateCorrectionEffects} from '../../ledger/balanceEffects';
 import {findEffectBlocker} from '../../ledger/blockers';
@@ -60,6 +60,7 @@ function ConfirmationDialog({
 }: CorrectionDialogProps): JSX.Element {
   const {t} = useTranslation();
   const {deviceId} = useAppServices();
+  const {ledgerStore} = useBusinessServices();
   const isEdit = correction.kind === 'edit';
   const buyers = useLedger(view => view.buyers);
   // Calculated once, because the correction itself changes the ledger before the dialog closes.
@@ -80,6 +81,8 @@ function ConfirmationDialog({
     send: api =>
       postCorrection(api, correction, input, {deviceId, reason: reason.value}),
     onSuccess({id}) {
+      const buyerId = input.request.buyerId ?? null;
+      ledgerStore.setState({lastPostedRecord: {id, buyerId}});
       showToast(
         t(isEdit ? 'records.correction.edited' : 'records.correction.accepted'),
       );

@@ -51,7 +51,7 @@ export async function pullChanges(context: SyncContext): Promise<void> {
     writes[getEntryKey(scope.businessId, entry)] = null;
   }
   await storage.writeAndCompact(writes);
-  const {entries, recentRecords} = ledgerStore.getState();
+  const {entries, recentRecords, lastPostedRecord} = ledgerStore.getState();
   const postedRecords = includedEntries.flatMap(
     entry => entry.postedRecord ?? [],
   );
@@ -62,6 +62,7 @@ export async function pullChanges(context: SyncContext): Promise<void> {
     recentRecords: recentRecords
       .concat(postedRecords)
       .slice(-MAX_RECENT_RECORD_COUNT),
+    lastPostedRecord: postedRecords.at(-1) ?? lastPostedRecord,
   });
 }
 

@@ -16,8 +16,8 @@ export function LastRecordBar(): JSX.Element | null {
   const {t} = useTranslation();
   const navigation = useNavigation<SectionNavigation>();
   const record = useLedgerState(
-    ({view, recentRecords}) =>
-      view?.pendingRecords.at(-1) ?? recentRecords.at(-1),
+    ({view, lastPostedRecord}) =>
+      view?.pendingRecords.at(-1) ?? lastPostedRecord,
   );
   const name = useBuyerName(record?.buyerId);
   if (!record) {
