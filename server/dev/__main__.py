@@ -2,7 +2,6 @@
 
 import argparse
 import asyncio
-import gc
 import logging
 import signal
 import socket
@@ -15,6 +14,7 @@ from dev import databases
 from dev.app import create_dev_app
 from dev.demo.seed import seed_demo_data
 from dev.logins import TEST_LOGINS
+from stallbook.app import warm_up_process
 from stallbook.logs import configure_logging
 
 
@@ -76,8 +76,7 @@ def main() -> None:
     print("Sign-in codes appear in this log and in the dev panel.", flush=True)
     logging.getLogger("dev").setLevel(logging.INFO)
     app = create_dev_app(database_url)
-    # As in `stallbook.main`, because the UI benchmark times this server.
-    gc.freeze()
+    warm_up_process(app)
     config = uvicorn.Config(
         app, arguments.host, arguments.port, log_level="warning", timeout_graceful_shutdown=3
     )

@@ -1,6 +1,7 @@
 """The application factory."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -76,3 +77,11 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.engine = create_database_engine(settings.database_url)
     app.state.subscriptions = SubscriptionRegistry()
     return app
+
+
+def warm_up_process(app: FastAPI) -> None:
+    """Do at start-up the work that would otherwise block the event loop during a request."""
+    # FastAPI builds its routes on first use, and the OpenAPI document uses all of them.
+    app.openapi()
+    # Otherwise each full garbage collection scans every imported module and route.
+    gc.freeze()

@@ -1,8 +1,6 @@
 """The production entry point: `uvicorn stallbook.main:app`."""
 
-import gc
-
-from stallbook.app import create_app
+from stallbook.app import create_app, warm_up_process
 from stallbook.config import Settings, load_settings_or_exit
 from stallbook.gateways import Gateways
 from stallbook.gateways.push import NullPushGateway
@@ -21,5 +19,4 @@ def create_gateways(settings: Settings) -> Gateways:
 configure_logging()
 settings = load_settings_or_exit(Settings)
 app = create_app(settings, create_gateways(settings))
-# A full garbage collection would otherwise scan every imported module, and stall all requests.
-gc.freeze()
+warm_up_process(app)
