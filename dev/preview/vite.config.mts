@@ -22,9 +22,13 @@ const rolldownOptions = {
   resolve: {extensions},
 } as const;
 
-export default defineConfig(({mode}) => ({
+export default defineConfig(({command, mode}) => ({
   clearScreen: false,
-  plugins: [react({babel: {plugins: ['babel-plugin-react-compiler']}})],
+  // Tests run a build, compiled as for a device. In development, Babel would delay the first page.
+  plugins:
+    command === 'build'
+      ? [react({babel: {plugins: ['babel-plugin-react-compiler']}})]
+      : [],
   define: {global: 'globalThis', __DEV__: mode !== 'production'},
   resolve: {alias: {'react-native': 'react-native-web'}, extensions},
   optimizeDeps: {rolldownOptions},
