@@ -48,6 +48,35 @@ test('the Owner accepts a sale with the deposit that is left', async ({
   ]);
 });
 
+test("accepting a repayment does not forgive its deposit's shortfall", async ({
+  app,
+  owner,
+}) => {
+  const buyer = await owner.createBuyer();
+  await owner.createSale(buyer, {total: 30_060});
+  await owner.createDeposit(buyer, {amount: 29_100});
+  const request = {
+    buyerId: buyer.id,
+    received: 30_000,
+    method: 'deposit',
+    maxWriteOff: 60,
+  };
+  await uploadReviewItem(owner, 'repayment', request, 'insufficient_deposit');
+  await app.open(owner);
+  await openSettingsPane(app, 'review.title');
+
+  await app.getButton('Check and accept').click();
+  await app
+    .getButton('Confirm repayment', await app.waitForDialog('Repay'))
+    .click();
+  await confirmAcceptance(app);
+
+  await expect(getVisibleText(app, 'Nothing needs review')).toBeVisible();
+  expect(await owner.listRecords('repayments')).toMatchObject([
+    {received: 29_100, writeOff: 0},
+  ]);
+});
+
 test('a late offline sale for a settled truckload goes to review', async ({
   app,
   page,

@@ -24,20 +24,20 @@ export function RepaySheet(props: PaymentFormProps<'repayment'>): JSX.Element {
   const {balances} = form;
   const request = props.correction?.request;
   const [method, setMethod] = useState(request?.method ?? 'cash');
-  const [isRoundOffOn, setIsRoundOffOn] = useState(
-    Boolean(request?.maxWriteOff),
-  );
+  const [roundOffChoice, setRoundOffChoice] = useState<boolean>();
   const [isConfirmingExcess, setIsConfirmingExcess] = useState(false);
   const limit = getRepaymentLimit(balances, method);
   const isOriginalBuyer = form.requestFields.buyerId === request?.buyerId;
 
   function previewAmount(received: number): RepaymentPreview {
     const isOriginalPayment = isOriginalBuyer && received === request.received;
+    const approvedWriteOff = isOriginalPayment ? request.maxWriteOff : 0;
     return previewRepayment(balances, {
       received,
       method,
-      isRoundOffOn,
-      approvedWriteOff: isOriginalPayment ? request.maxWriteOff : undefined,
+      // A correction of the amount or the buyer forgives nothing until the user turns round-off on.
+      isRoundOffOn: roundOffChoice ?? Boolean(approvedWriteOff),
+      approvedWriteOff,
     });
   }
 
@@ -133,7 +133,7 @@ export function RepaySheet(props: PaymentFormProps<'repayment'>): JSX.Element {
           openSales={balances.openSales}
           allocations={preview.allocations}
         />
-        <RoundOffRow preview={preview} onChange={setIsRoundOffOn} />
+        <RoundOffRow preview={preview} onChange={setRoundOffChoice} />
       </PaymentSheet>
       {isConfirmingExcess && (
         <Dialog
