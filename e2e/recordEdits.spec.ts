@@ -1,4 +1,9 @@
-import {getSaveButton, typeOnSaleKeypad} from './support/checkout';
+import {
+  expectLatestSale,
+  getSaveButton,
+  recordLumpSale,
+  typeOnSaleKeypad,
+} from './support/checkout';
 import {expect, test} from './support/fixtures';
 import {getGroup} from './support/locators';
 import {expectRecordDetail, openRecord} from './support/reports';
@@ -53,10 +58,11 @@ test('Last saved opens the replacement of an edited sale', async ({
   page,
   owner,
 }) => {
-  const sale = await owner.createSale(await owner.createBuyer(), {
-    total: 5_000,
-  });
+  const buyer = await owner.createBuyer();
+  const sale = {receiptNo: 1};
   await app.open(owner);
+  await recordLumpSale(app, buyer.name, '50');
+  await expectLatestSale(owner, sale);
   await openRecord(app, sale);
   await app.getButton('Edit').click();
   await typeOnSaleKeypad(app, '45');

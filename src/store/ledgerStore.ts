@@ -25,7 +25,7 @@ export interface LedgerState extends LedgerSources {
   view: LedgerView | null;
   /** This device's latest pulled records, which history lists show until they have reloaded. */
   recentRecords: readonly LedgerRecord[];
-  /** The last record that this device posted, from its queue or as a correction. */
+  /** The last record from this device's queue, or its replacement after an edit here. */
   lastPostedRecord?: Pick<LedgerRecord, 'id' | 'buyerId'>;
 }
 
@@ -76,6 +76,16 @@ export function replaceEntry(store: LedgerStore, entry: QueueEntry): void {
   store.setState(({entries}) => ({
     entries: entries.map(other => (other.id === entry.id ? entry : other)),
   }));
+}
+
+export function replaceLastPostedRecord(
+  store: LedgerStore,
+  replacedRecordId: string,
+  replacement: LedgerState['lastPostedRecord'],
+): void {
+  if (store.getState().lastPostedRecord?.id === replacedRecordId) {
+    store.setState({lastPostedRecord: replacement});
+  }
 }
 
 export function rebuildView(store: LedgerStore): void {

@@ -12,6 +12,7 @@ import {calculateCorrectionEffects} from '../../ledger/balanceEffects';
 import {findEffectBlocker} from '../../ledger/blockers';
 import {calculateCashToReturn} from '../../ledger/corrections';
 import {postCorrection} from '../../services/postCorrection';
+import {replaceLastPostedRecord} from '../../store/ledgerStore';
 import type {Correction} from '../../types/corrections';
 import type {RecordInput} from '../../types/queue';
 import {formatReceiptNo} from '../../utils/recordText';
@@ -35,12 +36,25 @@ interface CorrectionDialogProps {
 
 /** The last step of an edit or of accepting a review item. */
 export function CorrectionDialog(props: CorrectionDialogProps): JSX.Element {
+  const {correction, input, onSaved, onClose} = props;
+  const {ledgerStore} = useBusinessServices();
+
+  function handleSaved(recordId: string): void {
+    if (correction.kind === 'edit') {
+      replaceLastPostedRecord(ledgerStore, correction.record.id, {
+        id: recordId,
+        buyerId: input.request.buyerId ?? null,
+      });
+    }
+    onSaved(recordId);
+  }
+
   return (
     <UnansweredWriteGate
-      subject={getSubject(props.correction)}
-      onSaved={props.onSaved}
-      onClose={props.onClose}>
-      <ConfirmationDialog {...props} />
+      subject={getSubject(correction)}
+      onSaved={handleSaved}
+      onClose={onClose}>
+      <ConfirmationDialog {...props} onSaved={handleSaved} />
     </UnansweredWriteGate>
   );
 }
@@ -60,7 +74,6 @@ function ConfirmationDialog({
 }: CorrectionDialogProps): JSX.Element {
   const {t} = useTranslation();
   const {deviceId} = useAppServices();
-  const {ledgerStore} = useBusinessServices();
   const isEdit = correction.kind === 'edit';
   const buyers = useLedger(view => view.buyers);
   // Calculated once, because the correction itself changes the ledger before the dialog closes.
@@ -81,8 +94,6 @@ function ConfirmationDialog({
     send: api =>
       postCorrection(api, correction, input, {deviceId, reason: reason.value}),
     onSuccess({id}) {
-      const buyerId = input.request.buyerId ?? null;
-      ledgerStore.setState({lastPostedRecord: {id, buyerId}});
       showToast(
         t(isEdit ? 'records.correction.edited' : 'records.correction.accepted'),
       );
