@@ -108,16 +108,18 @@ function startSyncLoop(
     runCycle,
     isSocketLive: () => socket.isLive,
   });
+  let latestVersion = 0;
   const socket: EventSocket = new EventSocket({
     baseUrl: apiBaseUrl,
     businessId: scope.businessId,
     network,
     getAccessToken: () => app.auth.getAccessToken(scope.userId),
     async onVersion(version) {
+      latestVersion = version;
       // The cycle that posts this device's own sale also pulls that sale's version.
       await loop.waitForCurrentCycle();
       if (
-        version !== ledgerStore.getState().confirmed?.cursor ||
+        latestVersion !== ledgerStore.getState().confirmed?.cursor ||
         !statusStore.getState().isOnline
       ) {
         loop.requestSync();
