@@ -31,7 +31,12 @@ function getSpellings(character: string): string {
           v: true,
         })
       : [];
-    spellings = ` ${[character, ...new Set(readings)].join(' ')}`;
+    // A query for na also matches nan, and keeping both multiplies the pattern's backtracking.
+    const longestReadings = readings.filter(
+      reading =>
+        !readings.some(other => other !== reading && other.startsWith(reading)),
+    );
+    spellings = ` ${[character, ...new Set(longestReadings)].join(' ')}`;
     spellingsByCharacter.set(character, spellings);
   }
   return spellings;
