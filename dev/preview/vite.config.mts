@@ -25,10 +25,13 @@ const rolldownOptions = {
 export default defineConfig(({command, mode}) => ({
   clearScreen: false,
   // Tests run a build, compiled as for a device. In development, Babel would delay the first page.
-  plugins:
-    command === 'build'
-      ? [react({babel: {plugins: ['babel-plugin-react-compiler']}})]
-      : [],
+  plugins: [
+    react(
+      command === 'build'
+        ? {babel: {plugins: ['babel-plugin-react-compiler']}}
+        : {},
+    ),
+  ],
   define: {global: 'globalThis', __DEV__: mode !== 'production'},
   resolve: {alias: {'react-native': 'react-native-web'}, extensions},
   optimizeDeps: {rolldownOptions},
