@@ -168,6 +168,7 @@ test('Retry after a lost response refunds once', async ({app, page, owner}) => {
   await app.getButton('All', sheet).click();
   await app.getButton('Confirm refund').click();
   await expect(getGroup(app, 'Deposit')).toContainText('¥0.00');
+  await app.waitForStablePosition(app.getButton('Retry', sheet));
 
   await app.getButton('Retry', sheet).click();
 
@@ -185,7 +186,7 @@ test('reopening a refund whose response was lost says that it was saved', async 
   await dropNextResponse(page, '**/deposit-refunds');
   await app.typeOnKeypad('50', sheet);
   await app.getButton('Confirm refund').click();
-  await app.getButton('Retry', sheet).waitFor();
+  await app.waitForStablePosition(app.getButton('Retry', sheet));
   await app.getButton('Close', sheet).click();
 
   await chooseBuyerAction(app, 'Buyer A', 'Refund deposit');

@@ -2,6 +2,9 @@ import {expect} from '@playwright/test';
 import {createI18n} from '../../src/services/createI18n';
 import {fetchLatestCode} from './Account';
 
+/** Playwright waits for two, but a sheet's animation can start or pause for longer than that. */
+const STABLE_FRAME_COUNT = 8;
+
 /** The app on one device, operated by its accessible roles and names. */
 export class AppPage {
   constructor(page, language) {
@@ -49,8 +52,24 @@ export class AppPage {
   /** Returns the sheet or dialog with this title, once it has stopped moving. */
   async waitForDialog(title) {
     const dialog = this.page.getByRole('dialog', {name: title});
-    await dialog.getByRole('heading').first().click({trial: true});
+    const heading = dialog.getByRole('heading').first();
+    await heading.click({trial: true});
+    await this.waitForStablePosition(heading);
     return dialog;
+  }
+
+  /** A click misses if its target moves between the press and the release. */
+  async waitForStablePosition(locator) {
+    await locator.evaluate(async (element, requiredFrameCount) => {
+      let previousTop;
+      let frameCount = 0;
+      while (frameCount < requiredFrameCount) {
+        await new Promise(requestAnimationFrame);
+        const {top} = element.getBoundingClientRect();
+        frameCount = top === previousTop ? frameCount + 1 : 0;
+        previousTop = top;
+      }
+    }, STABLE_FRAME_COUNT);
   }
 
   async discardSheet(sheet) {
